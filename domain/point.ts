@@ -1,0 +1,4 @@
+export type Point = { lat: number; lng: number };
+
+/** A point with the name that a rider gave it. */
+export type Pin = Point & { label: string };
