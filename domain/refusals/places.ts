@@ -1,1 +1,1 @@
-export type PlaceRefusal = never;
+export type PlaceRefusal = 'outside_bangladesh' | 'label_missing' | 'label_too_long';

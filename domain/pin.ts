@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { isInBangladesh } from './bangladesh';
+import { because } from './refusal';
+import { toOneLine } from './typed-text';
+
+export const LABEL_MAX_LENGTH = 80;
+
+export const pointSchema = z
+  .object({ lat: z.number(), lng: z.number() })
+  .refine(isInBangladesh, because('outside_bangladesh'));
+
+export const labelSchema = z
+  .string()
+  .overwrite(toOneLine)
+  .min(1, because('label_missing'))
+  .max(LABEL_MAX_LENGTH, because('label_too_long'));
+
+export const pinSchema = pointSchema.safeExtend({ label: labelSchema });

@@ -1,0 +1,9 @@
+import { DHAKA_NORTH } from './dhaka-north';
+import { METRO } from './metro';
+import type { Place, PlaceEntry } from './place';
+import { TOWNS } from './towns';
+
+/** Apart from the district towns, the list is model-written and approximate. See docs/places.md. */
+export const PLACE_ENTRIES: PlaceEntry[] = [...DHAKA_NORTH, ...METRO, ...TOWNS];
+
+export const PLACES: Place[] = PLACE_ENTRIES.map(({ place }) => place);
