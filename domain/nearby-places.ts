@@ -4,7 +4,7 @@ import { PLACES } from './place-list';
 import { MAIN_JUNCTION_IDS } from './place-list/main-junctions';
 import type { Place } from './place-list/place';
 import type { Pin, Point } from './point';
-import { positionOnRoute, routeLengthM, routeLines } from './route';
+import { positionOnRoute, routeLengthM, routeLines, type RoutePosition } from './route';
 
 const MAX_SUGGESTED_VIAS = 6;
 /** From this length on, a route is described by towns rather than by junctions. */
@@ -12,11 +12,13 @@ const INTERCITY_ROUTE_M = 50_000;
 /** A via may add this share of the route's length. Long routes bend less, for their length, than short ones. */
 const DETOUR_SHARE = { short: 0.4, long: 0.25 };
 const SHORT_ROUTE_M = 10_000;
+/** Metres off the route for each metre in from its nearer end. Any more is beside that end, not on the way. */
+const MAX_SIDEWAYS_RATIO = 2;
 /** Suggestions keep this share of the route's length from the stops and from each other. */
 const GAP_SHARE = 0.1;
 const MIN_GAP_M = 600;
 
-type Via = { place: Place; offsetM: number; detourM: number };
+type Via = RoutePosition & { place: Place; detourM: number };
 
 export function nearestPlace(point: Point): { place: Place; awayM: number } {
   return PLACES.map((place) => ({ place, awayM: metresBetween(point, place) })).reduce(
@@ -32,7 +34,11 @@ function toVia(route: Point[], place: Place): Via {
   const detoursM = routeLines(route).map(
     ({ from, to, lengthM }) => metresBetween(from, place) + metresBetween(place, to) - lengthM,
   );
-  return { place, offsetM: positionOnRoute(route, place).offsetM, detourM: Math.min(...detoursM) };
+  return { ...positionOnRoute(route, place), place, detourM: Math.min(...detoursM) };
+}
+
+function isBetweenEnds({ offsetM, awayM }: Via, lengthM: number): boolean {
+  return awayM < MAX_SIDEWAYS_RATIO * Math.min(offsetM, lengthM - offsetM);
 }
 
 /** Lowest first: the main junctions in their order, then other junctions, then everything else. */
@@ -49,7 +55,7 @@ function possibleVias(route: Point[]): Via[] {
   const maxDetourM = lengthM * (lengthM < SHORT_ROUTE_M ? DETOUR_SHARE.short : DETOUR_SHARE.long);
   return PLACES.filter((place) => kinds.includes(place.kind))
     .map((place) => toVia(route, place))
-    .filter(({ offsetM, detourM }) => offsetM > 0 && offsetM < lengthM && detourM <= maxDetourM)
+    .filter((via) => isBetweenEnds(via, lengthM) && via.detourM <= maxDetourM)
     .sort((a, b) => fameRank(a.place) - fameRank(b.place) || a.detourM - b.detourM);
 }
 

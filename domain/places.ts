@@ -48,10 +48,10 @@ function typosAllowed(word: string): number {
 function buildIndex(): Index {
   const searchables = PLACE_ENTRIES.map(toSearchable);
   const words = new MiniSearch({
-    fields: ['names', 'area'],
+    fields: ['shownNames', 'allNames', 'area'],
     tokenize: (text) => text.split(' '),
     searchOptions: {
-      boost: { names: 4 },
+      boost: { shownNames: 4, allNames: 3 },
       prefix: (word) => !isNumber(word),
       fuzzy: typosAllowed,
     },
@@ -59,7 +59,8 @@ function buildIndex(): Index {
   words.addAll(
     searchables.map(({ place, names }) => ({
       id: place.id,
-      names: [...new Set(names.flatMap(toTerms))].join(' '),
+      shownNames: toSearchWords(`${place.name.en} ${place.name.bn}`).join(' '),
+      allNames: [...new Set(names.flatMap(toTerms))].join(' '),
       area: toSearchWords(`${place.area.en} ${place.area.bn}`).join(' '),
     })),
   );
