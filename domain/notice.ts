@@ -1,3 +1,4 @@
+import type { Stretch } from './point';
 import type { Instant } from './time';
 import type { NotificationChoices } from './user';
 
@@ -33,9 +34,29 @@ export type Notice = {
   ride: { id: string; departAt: Instant } | null;
   /** The share or fare that it is about, in taka. */
   amount: number | null;
-  /** For `ride_appeared`: the alert that matched, which holds the reader's pickup and drop. */
-  alertId: string | null;
+  /** For `ride_appeared`: the reader's own pickup and drop, ready for a request. */
+  stretch: Stretch | null;
   /** When to show it. Only a reminder is written ahead of this. */
   dueAt: Instant;
   isRead: boolean;
 };
+
+/** A reader gets one notice of a kind about a ride, or one for each `occasion` where that is given. */
+export function rideNotice(
+  ride: { id: string; departAt: Instant },
+  facts: Pick<Notice, 'userId' | 'kind' | 'dueAt'> & Partial<Pick<Notice, 'amount' | 'stretch'>>,
+  occasion = 'once',
+): Notice {
+  return {
+    id: `${ride.id}-${facts.kind}-${occasion}`,
+    ride: { id: ride.id, departAt: ride.departAt },
+    amount: null,
+    stretch: null,
+    isRead: false,
+    ...facts,
+  };
+}
+
+export function isWanted(notice: Notice, choices: NotificationChoices): boolean {
+  return choices[NOTICE_CHOICE[notice.kind]];
+}

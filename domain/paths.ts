@@ -7,6 +7,8 @@ export const paths = {
   blocks: (userId: string): string => `users/${userId}/blocks`,
   notices: (userId: string): string => `users/${userId}/notices`,
   rideSummaries: (userId: string): string => `users/${userId}/rideSummaries`,
+  rideSummary: (userId: string, rideId: string): string =>
+    `users/${userId}/rideSummaries/${rideId}`,
   selfies: 'selfies',
   selfie: (userId: string): string => `selfies/${userId}`,
 

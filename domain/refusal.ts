@@ -45,3 +45,22 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   if (!parsed.success) throw new Refusal(parsed.error.issues[0].message as RefusalReason);
   return parsed.data;
 }
+
+/** Firebase reports a lost connection under each of these codes. A callable's arrives as `internal`. */
+const NETWORK_CODE =
+  /(internal|deadline-exceeded|unavailable|unauthenticated|network-request-failed)$/;
+
+type FirebaseFailure = { code?: string; details?: Partial<Pick<Refusal, 'reason' | 'facts'>> };
+
+/** Whatever a client caught, as a reason that it can show. */
+export function toRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  const { code = '', details } = (error ?? {}) as FirebaseFailure;
+  if (details?.reason) return new Refusal(details.reason, details.facts);
+  if (code === 'permission-denied') return new Refusal('not_allowed');
+  return new Refusal(NETWORK_CODE.test(code) ? 'unreachable' : 'unexpected');
+}
+
+export function isRefusal(error: unknown, ...reasons: RefusalReason[]): boolean {
+  return Boolean(error) && reasons.includes(toRefusal(error).reason);
+}

@@ -68,6 +68,8 @@ export type Seat = {
   status: SeatStatus;
   /** For a waiting request, what the share would be if it were accepted now. */
   shareAmount: number;
+  /** Set by payment or by the ride's completion. The share never changes after that. */
+  shareFixed: boolean;
   paymentMethod: PaymentMethod | null;
   paymentStatus: PaymentStatus;
   transactionId: string | null;
@@ -92,7 +94,7 @@ export type RideState = { ride: Ride; seats: Seat[]; meeting: Meeting };
 /** One person's own line about a ride, so that Home and History cost one read a row. */
 export type RideSummary = Pick<
   Ride,
-  'departAt' | 'vehicleType' | 'seatsTotal' | 'fareTotal' | 'womenOnly'
+  'departAt' | 'vehicleType' | 'seatsTotal' | 'fareTotal' | 'womenOnly' | 'endedAt'
 > & {
   rideId: string;
   role: 'host' | 'joiner';

@@ -16,3 +16,10 @@ export function toBanglaDigits(text: string): string {
 export function toOneLine(typed: string): string {
   return typed.normalize('NFC').replace(INVISIBLE, '').replace(SPACES_AND_CONTROLS, ' ').trim();
 }
+
+/** A code or account number without what people add for legibility: ASCII digits, capitals, no spaces or dashes. */
+export function toCode(typed: string): string {
+  return toAsciiDigits(toOneLine(typed))
+    .replace(/[ ()\u2010-\u2015\u2212-]/g, '')
+    .toUpperCase();
+}

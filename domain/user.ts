@@ -44,6 +44,8 @@ export type User = {
 /** All that one rider may know of another. The name is null once the account is deleted. */
 export type RiderCard = { name: string | null; ratingAvg: number; ratingCount: number };
 
+export const ANONYMOUS_RIDER: RiderCard = { name: null, ratingAvg: 0, ratingCount: 0 };
+
 export function newUser(id: string, phone: string, locale: Locale, now: Instant): User {
   return {
     id,

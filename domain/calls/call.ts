@@ -18,5 +18,17 @@ export type Call<Schema extends z.ZodType = z.ZodType, Response = unknown> = {
   response?: Response;
 };
 
-/** A document id. It cannot hold a slash or Firestore's reserved `__x__` form, so it is safe in a path. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
+/** `defineCall<Response>()(name, caller, schema)`: two steps, so that the response is named and the request inferred. */
+export function defineCall<Response = void>() {
+  return <Schema extends z.ZodType>(
+    name: string,
+    caller: Caller,
+    request: Schema,
+  ): Call<Schema, Response> => ({ name, caller, request });
+}
+
+/** A document id. With no slash it is safe in a path, and with no underscore two can be joined by one. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
+
+export const onRideSchema = z.object({ rideId: idSchema });
+export const onSeatSchema = onRideSchema.extend({ riderId: idSchema });

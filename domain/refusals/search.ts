@@ -1,1 +1,2 @@
-export type SearchRefusal = never;
+export type SearchRefusal =
+  'window_backwards' | 'window_too_long' | 'window_passed' | 'window_too_far' | 'too_many_alerts';
