@@ -1,0 +1,31 @@
+import type { en } from '../en';
+import * as common from './common';
+import * as operators from './console';
+import * as identity from './identity';
+import * as notices from './notices';
+import * as places from './places';
+import * as rideRefusals from './ride-refusals';
+import * as safety from './safety';
+import * as search from './search';
+import * as subscription from './subscription';
+
+export const bn: typeof en = {
+  ...common,
+  ...operators,
+  ...identity,
+  ...notices,
+  ...places,
+  ...safety,
+  ...search,
+  ...subscription,
+  refusals: {
+    ...common.refusals,
+    ...operators.refusals,
+    ...identity.refusals,
+    ...places.refusals,
+    ...rideRefusals.refusals,
+    ...safety.refusals,
+    ...search.refusals,
+    ...subscription.refusals,
+  },
+};

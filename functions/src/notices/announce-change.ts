@@ -1,0 +1,59 @@
+import type { Notice } from '@/domain/notice';
+import { noticesOfChange, remindersOf } from '@/domain/ride-rules/news';
+import * as logger from 'firebase-functions/logger';
+
+import type { RideContext } from '../rides/change-ride';
+import type { RideChange } from '../rides/ride-documents';
+import { alertNotices } from '../search/alert-notices';
+import { trySms } from '../sms/try-sms';
+import { loadUsers } from '../users/load-users';
+import { wordsIn } from '../words';
+import { sendNotices } from './send-notices';
+
+type Announcement = (context: RideContext, change: RideChange) => Promise<void>;
+
+const tellRiders: Announcement = async ({ server, user, now }, { before, after }) => {
+  if (before) await sendNotices(server, noticesOfChange(before, after, user?.id ?? null, now));
+};
+
+/** A reminder is written whatever Settings say today. The phone applies the choice, which can change before it is due. */
+const updateReminders: Announcement = async ({ server, now }, { before, after }) => {
+  const had = before ? remindersOf(before.ride) : [];
+  const has = remindersOf(after.ride);
+  const notIn = (others: Notice[]) => (reminder: Notice) =>
+    !others.some((other) => other.userId === reminder.userId);
+
+  const added = has.filter(notIn(had)).filter((reminder) => reminder.dueAt > now);
+  await Promise.all([
+    ...added.map((reminder) => server.push.schedule(reminder)),
+    ...had.filter(notIn(has)).map((reminder) => server.push.withdraw(reminder)),
+  ]);
+};
+
+/** An accepted rider may be standing at the kerb with no data, so a cancellation also goes by SMS. */
+const textCancellation: Announcement = async ({ server }, { before, after }) => {
+  if (!before || after.ride.status !== 'cancelled') return;
+  const joinerIds = before.ride.joiners.map((joiner) => joiner.riderId);
+  const joiners = await loadUsers(server, joinerIds);
+  await Promise.all(
+    [...joiners.values()].map(({ phone, locale }) =>
+      trySms(server, phone, wordsIn(locale)('notices.cancelledSms', { at: after.ride.departAt })),
+    ),
+  );
+};
+
+const tellSearchers: Announcement = async ({ server, now }, { before, after }) => {
+  const hasOpened = after.ride.status === 'open' && before?.ride.status !== 'open';
+  if (hasOpened) await sendNotices(server, await alertNotices(server, after, now));
+};
+
+/** Runs after the commit. The change stands whatever happens here, so a failure is logged and not passed to the caller. */
+export const announceChange: Announcement = async (context, change) => {
+  await Promise.all(
+    [tellRiders, updateReminders, textCancellation, tellSearchers].map((announce) =>
+      announce(context, change).catch((error: unknown) =>
+        logger.error(`Could not announce a change to ride ${change.after.ride.id}`, error),
+      ),
+    ),
+  );
+};

@@ -1,0 +1,37 @@
+import { randomInt } from 'node:crypto';
+
+import { REQUEST_CODE } from '@/domain/calls/sign-in';
+import { Refusal } from '@/domain/refusal';
+import {
+  CODE_LENGTH,
+  DAILY_CODES_AN_ADDRESS,
+  DAILY_CODES_IN_ALL,
+  issueCode,
+  refundCode,
+} from '@/domain/sign-in-code';
+
+import { definePublicAction } from '../action';
+import { spendDailyAllowance } from '../rate-limit';
+import { trySms } from '../sms/try-sms';
+import { wordsIn } from '../words';
+import { codeRecordRef, hashCode, loadCodeRecord } from './code-record';
+
+export const requestCode = definePublicAction(
+  REQUEST_CODE,
+  async ({ server, request: { phone, locale }, address, now }) => {
+    await spendDailyAllowance(server, `codes from ${address}`, DAILY_CODES_AN_ADDRESS, now);
+    await spendDailyAllowance(server, 'codes', DAILY_CODES_IN_ALL, now);
+
+    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+    const ref = codeRecordRef(server, phone);
+    await server.db.runTransaction(async (tx) => {
+      tx.set(ref, issueCode(await loadCodeRecord(tx, ref), hashCode(server, phone, code), now));
+    });
+
+    if ((await trySms(server, phone, wordsIn(locale)('signIn.sms', { code }))) === 'sent') return;
+    await server.db.runTransaction(async (tx) => {
+      tx.set(ref, refundCode(await loadCodeRecord(tx, ref), now));
+    });
+    throw new Refusal('sms_failed');
+  },
+);
