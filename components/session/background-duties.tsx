@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { useContacts } from '@/hooks/use-contacts';
+import { useEntitlementSync } from '@/hooks/use-entitlement-sync';
+import { useProfileLocale } from '@/hooks/use-profile-locale';
+import { useRidesAhead } from '@/hooks/use-ride';
+import { useSafetyDuties } from '@/hooks/use-safety-duties';
+
+/** The work that goes on behind every screen while someone is signed in. */
+export function BackgroundDuties(): ReactNode {
+  // The phone's copy holds what is being listened to, so these are listened to throughout.
+  useContacts();
+  useRidesAhead();
+
+  useProfileLocale();
+  useSafetyDuties();
+  useEntitlementSync();
+  return null;
+}

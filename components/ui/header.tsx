@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/constants/layout';
+
+import { Row } from './boxes';
+import { IconButton } from './icon-button';
+import { OfflineMark } from './offline-mark';
+import { Text } from './text';
+
+export type HeaderProps = {
+  title?: string;
+  /** Null on a screen with nothing behind it, such as a tab. */
+  onBack?: (() => void) | null;
+  actions?: ReactNode;
+};
+
+/** A screen opened from a notification or a link has nothing behind it, so Home stands in. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Header({ title, onBack = goBack, actions }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <Row style={[styles.header, { paddingTop: top + SPACE.gap }]}>
+      {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+      <Text type={onBack ? 'header' : 'title'} role="heading" style={styles.title}>
+        {title}
+      </Text>
+      <OfflineMark />
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, pointerEvents: 'box-none' },
+  title: { flex: 1, paddingHorizontal: SPACE.tight },
+});

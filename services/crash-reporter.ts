@@ -1,0 +1,1 @@
+export type CrashReporter = { report: (error: Error, rideId: string | null) => void };

@@ -1,0 +1,4 @@
+export type FaceCounter = {
+  /** How many faces a photo shows, or null if the detector failed. */
+  count: (photoUri: string) => Promise<number | null>;
+};

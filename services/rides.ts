@@ -1,0 +1,44 @@
+import { limit, orderBy, where } from 'firebase/firestore';
+
+import { paths } from '@/domain/paths';
+import type { Meeting, Ride, RideSummary, Seat } from '@/domain/ride';
+
+import { documentSource, querySource, type Source } from './sources';
+
+export function rideSource(rideId: string): Source<Ride | null> {
+  return documentSource(paths.ride(rideId));
+}
+
+export function meetingSource(rideId: string): Source<Meeting | null> {
+  return documentSource(paths.meeting(rideId));
+}
+
+export function seatSource(rideId: string, riderId: string): Source<Seat | null> {
+  return documentSource(paths.seat(rideId, riderId));
+}
+
+/** Only the host may listen to this. */
+export function seatsSource(rideId: string): Source<Seat[]> {
+  return querySource(paths.seats(rideId), 'all', [orderBy('requestedAt')]);
+}
+
+export function summarySource(userId: string, rideId: string): Source<RideSummary | null> {
+  return documentSource(paths.rideSummary(userId, rideId));
+}
+
+/** The ride under way and those ahead, soonest first. */
+export function ridesAheadSource(userId: string): Source<RideSummary[]> {
+  return querySource(paths.rideSummaries(userId), 'ahead', [
+    where('phase', 'in', ['travelling', 'upcoming']),
+    orderBy('departAt'),
+  ]);
+}
+
+/** The latest `count` past rides, newest first. */
+export function pastRidesSource(userId: string, count: number): Source<RideSummary[]> {
+  return querySource(paths.rideSummaries(userId), `past-${count}`, [
+    where('phase', '==', 'past'),
+    orderBy('departAt', 'desc'),
+    limit(count),
+  ]);
+}
