@@ -91,6 +91,8 @@ module.exports = defineConfig([
     files: ['domain/**/*.ts'],
     rules: forbid([...FIREBASE, 'react', 'react-*', 'expo', 'expo-*'], 'domain/ stays pure.'),
   },
+  // These read their settings at run time, on Node.
+  { files: ['functions/**', 'app.config.ts'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
 ]);

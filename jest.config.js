@@ -1,9 +1,48 @@
+const android = require('jest-expo/android/jest-preset');
+const ios = require('jest-expo/ios/jest-preset');
+
+const support = (file) => `<rootDir>/test/support/${file}`;
+
+const shared = { modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'] };
+
 const onNode = {
+  ...shared,
   testEnvironment: 'node',
-  transform: { '\\.tsx?$': '<rootDir>/test/support/transform.js' },
+  transform: { '\\.tsx?$': support('transform.js') },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };
 
+function onPhone({ watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    ...shared,
+    resolver: support('resolver.js'),
+    testEnvironment: support('phone-environment.js'),
+    setupFilesAfterEnv: [support('phone-setup.ts'), support('database-setup.ts')],
+  };
+}
+
 module.exports = {
-  projects: [{ ...onNode, displayName: 'unit', testMatch: ['<rootDir>/**/__tests__/*.test.ts'] }],
+  // The tests share one emulated database, which is emptied before each of them.
+  maxWorkers: 1,
+  testTimeout: 60_000,
+  projects: [
+    { ...onNode, displayName: 'unit', testMatch: ['<rootDir>/**/__tests__/*.test.ts'] },
+    {
+      ...onNode,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/{server,rules,browser}/*.test.ts'],
+      setupFilesAfterEnv: [support('database-setup.ts')],
+    },
+    {
+      ...onPhone(android),
+      displayName: 'android',
+      testMatch: ['<rootDir>/test/{acceptance,screens}/*.test.tsx'],
+    },
+    {
+      ...onPhone(ios),
+      displayName: 'ios',
+      testMatch: ['<rootDir>/test/acceptance/[0-9]*.test.tsx'],
+    },
+  ],
 };

@@ -1,0 +1,33 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { serverBuilds } from '@/scripts/server-builds';
+
+import { DEV_PROJECT } from './project';
+
+export const DEV_BUILDS = serverBuilds({
+  server: 'dev/functions/index.ts',
+  console: 'dev/admin/index.tsx',
+  outdir: 'dev/functions/lib',
+});
+
+/** Starts the emulators, runs a command beside them, stops them, and exits with the command's result. */
+export async function runBesideEmulators(config: string, command: string): Promise<never> {
+  const options = `--config ${config} --project ${DEV_PROJECT.projectId} --log-verbosity QUIET`;
+  const emulators = spawn(`firebase emulators:exec ${options} ${JSON.stringify(command)}`, {
+    shell: true,
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      // Stops Google's libraries from asking the cloud's metadata address who they are.
+      METADATA_SERVER_DETECTION: 'none',
+      // The default of 10 seconds is too short for a busy laptop.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    },
+  });
+
+  // Ctrl-C reaches the emulators too, and they need a moment to stop cleanly.
+  process.on('SIGINT', () => {});
+  const [exitCode] = await once(emulators, 'exit');
+  process.exit(exitCode ?? 1);
+}

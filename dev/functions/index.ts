@@ -1,0 +1,6 @@
+// The server's dev entry.
+import { createFunctions } from '@/functions/src/create-functions';
+
+import { devServer } from './dev-server';
+
+module.exports = createFunctions(devServer);

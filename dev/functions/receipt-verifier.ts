@@ -1,0 +1,1 @@
+export { refuseEveryReceipt as fakeReceiptVerifier } from '@/functions/src/subscription/receipt-verifier';

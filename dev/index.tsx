@@ -1,0 +1,32 @@
+// The app's dev entry: the same app as ../index.tsx, with stand-ins handed in.
+import { createApp } from '@/create-app';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createEmulatedFirebase } from './emulated-firebase';
+import type * as Phone from './phone';
+import { PlaceholderAd } from './stand-ins/ad-slot';
+import { fakeBilling } from './stand-ins/billing';
+import { terminalCrashReporter } from './stand-ins/crash-reporter';
+import { fakeFaceCounter } from './stand-ins/face-counter';
+import { createFakePush } from './stand-ins/push';
+import { simulatedDrive } from './stand-ins/simulated-drive';
+
+// Required and not imported, because each side's modules throw when loaded on the other.
+/* eslint-disable @typescript-eslint/no-require-imports */
+const { device }: typeof Phone =
+  Platform.OS === 'web' ? require('./preview/browser') : require('./phone');
+
+registerRootComponent(
+  createApp(
+    {
+      firebase: createEmulatedFirebase(device.emulatorHost, device.persistence),
+      push: createFakePush(),
+      billing: fakeBilling,
+      crashReporter: terminalCrashReporter,
+      faceCounter: fakeFaceCounter,
+      tracker: simulatedDrive,
+    },
+    { ...device.views, AdSlot: PlaceholderAd },
+  ),
+);

@@ -1,0 +1,26 @@
+import type { Locale } from '@/domain/locale';
+import { parts } from '@/services/parts';
+import { useSession } from '@/stores/session';
+import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+
+import type { Device } from '../phone';
+import { SketchMap } from './sketch-map';
+import { SteppedTimePicker } from './stepped-time-picker';
+
+export const device: Device = {
+  emulatorHost: window.location.hostname,
+  persistence: browserLocalPersistence,
+  views: { MapView: SketchMap, TimePicker: SteppedTimePicker },
+};
+
+declare global {
+  interface Window {
+    setUpPhone: (phone: { token: string | null; locale: Locale }) => Promise<void>;
+  }
+}
+
+// The screenshot script calls this to start a scene signed in, and in its language.
+window.setUpPhone = async ({ token, locale }) => {
+  const credential = token ? await signInWithCustomToken(parts().firebase.auth, token) : null;
+  useSession.setState({ locale, userId: credential?.user.uid ?? null });
+};

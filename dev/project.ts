@@ -1,0 +1,17 @@
+import { SERVER_REGION } from '@/constants/server';
+import config from '@/firebase.dev.json';
+
+/** A `demo-` project exists only in the emulators, so it needs no account or key. */
+export const DEV_PROJECT = { projectId: 'demo-pothmil', apiKey: 'demo-key' };
+
+export const LOOPBACK = '127.0.0.1';
+
+export const PORT = {
+  auth: config.emulators.auth.port,
+  firestore: config.emulators.firestore.port,
+  functions: config.emulators.functions.port,
+};
+
+export function emulatedFunctionUrl(name: string, host = LOOPBACK): string {
+  return `http://${host}:${PORT.functions}/${DEV_PROJECT.projectId}/${SERVER_REGION}/${name}`;
+}

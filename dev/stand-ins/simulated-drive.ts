@@ -1,0 +1,1 @@
+export { locationTracker as simulatedDrive } from '@/services/location-tracker';

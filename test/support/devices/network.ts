@@ -1,0 +1,43 @@
+const mockListeners = new Set();
+const mockState = { isConnected: true };
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener(listener) {
+    mockListeners.add(listener);
+    listener(mockState);
+    return () => mockListeners.delete(listener);
+  },
+}));
+
+const lost = () => Promise.reject(new TypeError('Network request failed'));
+
+const FETCH = {
+  online: (...request) => globalThis.nodeFetch(...request),
+  offline: lost,
+  /** The phone says that it is connected, and nothing gets through. */
+  hanging: () => new Promise(() => {}),
+  /** The server hears every call, and the phone hears no reply. */
+  deaf: (...request) => globalThis.nodeFetch(...request).then(lost),
+};
+
+export const network = {
+  mode: 'online',
+  /** The address of every request that the phone has made. */
+  requests: [],
+  set(mode: keyof typeof FETCH) {
+    network.mode = mode;
+    mockState.isConnected = mode !== 'offline';
+    mockListeners.forEach((listener) => listener(mockState));
+  },
+};
+
+globalThis.fetch = (url, options) => {
+  network.requests.push(String(url));
+  return FETCH[network.mode](url, options);
+};
+
+beforeEach(() => {
+  network.set('online');
+  network.requests = [];
+});

@@ -1,0 +1,3 @@
+export async function expectRefusal(attempt, reason) {
+  await expect(attempt).rejects.toMatchObject({ reason });
+}
