@@ -26,6 +26,12 @@ async function signIn(page: Page, userId: string | null, locale: Locale): Promis
   await page.evaluate((phone) => window.setUpPhone(phone), { token, locale });
 }
 
+/** Runs in the page. A computer with no network still reaches the emulators, so its own word is not used. */
+function reportConnection(isOnline: boolean): void {
+  Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+  (navigator as { connection?: EventTarget }).connection?.dispatchEvent(new Event('change'));
+}
+
 async function setStage(page: Page, scene: Scene, locale: Locale): Promise<Stage> {
   await clearFirestore();
   const cast = await createTestLogins(locale);
@@ -36,6 +42,10 @@ async function setStage(page: Page, scene: Scene, locale: Locale): Promise<Stage
     locale,
     t,
     page,
+    async goOffline() {
+      await page.context().setOffline(true);
+      await page.evaluate(reportConnection, false);
+    },
     open: async (path) => void (await page.goto(path)),
     tap: (key) =>
       page
@@ -63,6 +73,7 @@ async function draw(
     permissions: ['geolocation'],
     geolocation: { latitude: lat, longitude: lng },
   });
+  await page.addInitScript(reportConnection, true);
   page.setDefaultTimeout(15_000);
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
 

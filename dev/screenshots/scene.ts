@@ -16,6 +16,7 @@ export type Stage = {
   tap: (key: ParseKeys) => Promise<void>;
   /** Waits for these words. */
   see: (key: ParseKeys) => Promise<void>;
+  goOffline: () => Promise<void>;
 };
 
 export type Scene = {
