@@ -57,6 +57,25 @@ export function rideNotice(
   };
 }
 
+/** A reader gets one notice of the verdict on each selfie. */
+export function accountNotice(
+  userId: string,
+  kind: 'selfie_verified' | 'selfie_rejected',
+  selfieVersion: number,
+  now: Instant,
+): Notice {
+  return {
+    id: `${kind}-${selfieVersion}`,
+    userId,
+    kind,
+    ride: null,
+    amount: null,
+    stretch: null,
+    dueAt: now,
+    isRead: false,
+  };
+}
+
 export function isWanted(notice: Notice, choices: NotificationChoices): boolean {
   return choices[NOTICE_CHOICE[notice.kind]];
 }

@@ -6,4 +6,14 @@ export type IdentityRefusal =
   | 'code_locked'
   | 'code_too_soon'
   | 'code_daily_limit'
-  | 'sms_failed';
+  | 'sms_failed'
+  | 'name_length'
+  | 'camera_denied'
+  | 'camera_failed'
+  | 'selfie_not_jpeg'
+  | 'selfie_too_large'
+  | 'contact_name_length'
+  | 'contact_own_number'
+  | 'contact_duplicate'
+  | 'contacts_full'
+  | 'gender_already_declared';
