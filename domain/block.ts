@@ -7,3 +7,10 @@ export type Block = {
   name: string;
   createdAt: Instant;
 };
+
+/** Someone to block or report. */
+export type NamedRider = { id: string; name: string };
+
+export function blockedId(block: Block): string {
+  return block.riderIds[1];
+}

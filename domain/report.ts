@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { because } from './refusal';
 import type { CasePerson } from './sos';
 import type { Instant } from './time';
 
@@ -8,6 +11,14 @@ export const REPORT_REASONS = [
   'false_profile',
   'other',
 ] as const;
+const DETAILS_MAX_LENGTH = 1000;
+
+export const complaintSchema = z.object({
+  reason: z.enum(REPORT_REASONS, because('report_reason_missing')),
+  details: z.string().trim().max(DETAILS_MAX_LENGTH, because('report_too_long')),
+});
+
+export type Complaint = z.output<typeof complaintSchema>;
 
 /** One rider's complaint about another. Only operators see it. */
 export type Report = {

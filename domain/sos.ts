@@ -1,6 +1,12 @@
+import type { Fix } from './ping';
 import type { Point } from './point';
 import type { VehicleType } from './ride';
-import type { Instant } from './time';
+import { type Instant, MINUTE_MS, SECOND_MS } from './time';
+
+export const EMERGENCY_NUMBER = '999';
+export const SOS_HOLD_MS = 2 * SECOND_MS;
+/** An SOS that took longer than this to reach the server is announced as delayed. */
+const LATE_SOS_MS = 2 * MINUTE_MS;
 
 export type SmsStatus = 'sent' | 'failed';
 
@@ -14,11 +20,18 @@ export type SosEvent = {
   riderId: string;
   lat: Point['lat'] | null;
   lng: Point['lng'] | null;
+  /** When the phone was at that position. */
+  fixAt: Instant | null;
+  /** When the rider held the button. */
   createdAt: Instant;
+  /** When the server heard of it, which is later if the phone was offline. */
+  recordedAt: Instant;
   /** `sent` means that the gateway accepted the message for every contact. */
   smsStatus: SmsStatus | null;
   contacts: ContactResult[];
   safeAt: Instant | null;
+  /** How the "I'm safe" message went; null unless one was tried. */
+  safeSmsStatus: SmsStatus | null;
 };
 
 /** Someone in a safety case, as operators need them. */
@@ -37,3 +50,20 @@ export type SosCase = {
   notes: { operatorId: string; text: string; at: Instant }[];
   createdAt: Instant;
 };
+
+export function isLate({ createdAt, recordedAt }: SosEvent): boolean {
+  return recordedAt - createdAt > LATE_SOS_MS;
+}
+
+export function fixOf({ lat, lng, fixAt }: SosEvent): Fix | null {
+  return lat === null || lng === null || fixAt === null ? null : { lat, lng, at: fixAt };
+}
+
+/** With nobody to text, nothing was sent. */
+export function overallStatus(results: ContactResult[]): SmsStatus {
+  return results.length > 0 && unreached(results).length === 0 ? 'sent' : 'failed';
+}
+
+export function unreached(results: ContactResult[]): ContactResult[] {
+  return results.filter(({ smsStatus }) => smsStatus !== 'sent');
+}

@@ -1,1 +1,9 @@
-export type SafetyRefusal = never;
+export type SafetyRefusal =
+  | 'sos_closed'
+  | 'not_on_ride'
+  | 'link_revoked'
+  | 'no_trusted_contact'
+  | 'no_sms_app'
+  | 'no_dialler'
+  | 'report_reason_missing'
+  | 'report_too_long';

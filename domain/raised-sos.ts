@@ -1,0 +1,40 @@
+// An SOS as the rider's phone knows it, with or without the server.
+import type { Fix } from './ping';
+import { fixOf, type SosEvent } from './sos';
+import { type Instant, MINUTE_MS, SECOND_MS } from './time';
+
+export const FIX_WAIT_MS = 3 * SECOND_MS;
+/** With no answer from the server by then, the phone's own SMS composer opens. */
+export const ANSWER_WAIT_MS = 8 * SECOND_MS;
+/** A second hold this soon is the same SOS. A later one is new, and sends a new position. */
+const SAME_SOS_MS = MINUTE_MS;
+
+export type RaisedSos = {
+  id: string;
+  rideId: string;
+  createdAt: Instant;
+  fix: Fix | null;
+  isSafe: boolean;
+};
+
+/** `createdAt` stays the phone's own time, so that a wrong clock cannot reorder two of them. */
+export type KnownSos = RaisedSos & { event: SosEvent | null };
+
+export type SosStage =
+  'ready' | 'sending' | 'sent' | 'failed' | 'unconfirmed' | 'safe' | 'safeUntold';
+
+export function isRepeat(latest: RaisedSos | null, now: Instant): boolean {
+  return latest !== null && !latest.isSafe && Math.abs(now - latest.createdAt) < SAME_SOS_MS;
+}
+
+/** The server may know a newer position than the phone found, from the rider's last ping. */
+export function bestFix({ event, fix }: KnownSos): Fix | null {
+  return event ? fixOf(event) : fix;
+}
+
+export function sosStage(sos: KnownSos | null, isSending: boolean): SosStage {
+  if (isSending) return 'sending';
+  if (!sos) return 'ready';
+  if (sos.isSafe) return sos.event?.safeSmsStatus === 'sent' ? 'safe' : 'safeUntold';
+  return sos.event?.smsStatus ?? 'unconfirmed';
+}
