@@ -17,7 +17,7 @@ export type RaisedSos = {
   isSafe: boolean;
 };
 
-/** `createdAt` stays the phone's own time, so that a wrong clock cannot reorder two of them. */
+/** `event` is the server's last answer, if it has given one. */
 export type KnownSos = RaisedSos & { event: SosEvent | null };
 
 export type SosStage =
@@ -25,6 +25,12 @@ export type SosStage =
 
 export function isRepeat(latest: RaisedSos | null, now: Instant): boolean {
   return latest !== null && !latest.isSafe && Math.abs(now - latest.createdAt) < SAME_SOS_MS;
+}
+
+/** Puts an SOS first among those waiting to be sent. "I'm safe" covers the earlier ones too. */
+export function withSos(waiting: RaisedSos[], sos: RaisedSos): RaisedSos[] {
+  const earlier = waiting.filter(({ id }) => id !== sos.id);
+  return [sos, ...earlier.map((other) => ({ ...other, isSafe: other.isSafe || sos.isSafe }))];
 }
 
 /** The server may know a newer position than the phone found, from the rider's last ping. */

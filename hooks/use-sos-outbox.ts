@@ -1,6 +1,6 @@
 import { useIsMutating, useQuery } from '@tanstack/react-query';
 
-import type { KnownSos, RaisedSos } from '@/domain/raised-sos';
+import { type KnownSos, type RaisedSos, withSos } from '@/domain/raised-sos';
 import { isRefusal } from '@/domain/refusal';
 import type { SosEvent } from '@/domain/sos';
 import { SECOND_MS } from '@/domain/time';
@@ -33,7 +33,7 @@ export function useSosOutbox(): SosOutbox {
     // A phone whose storage is full must still send the SOS.
     await Promise.all([
       updateLatest((known) => ({ ...sos, event: known?.id === sos.id ? known.event : null })),
-      updateWaiting((all) => [sos, ...all.filter(({ id }) => id !== sos.id)]),
+      updateWaiting((all) => withSos(all, sos)),
     ]).catch(reportFailure);
   }
 

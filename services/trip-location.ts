@@ -4,6 +4,7 @@ import type { Fix } from '@/domain/ping';
 import { FIX_WAIT_MS } from '@/domain/raised-sos';
 import { within } from '@/utils/within';
 
+import { watchForeground } from './connection';
 import { toPoint } from './location';
 
 export function toFix(location: Location.LocationObject): Fix {
@@ -11,11 +12,21 @@ export function toFix(location: Location.LocationObject): Fix {
   return { ...toPoint(location), at: Math.round(location.timestamp) };
 }
 
+/** Android stops timers once the screen is locked, as it may be straight after an SOS, so that ends the wait too. */
+function freshLocation(): Promise<Location.LocationObject | null> {
+  const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+  return new Promise((resolve) => {
+    const stopWatching = watchForeground(() => resolve(null));
+    void within(FIX_WAIT_MS, Location.getCurrentPositionAsync(options))
+      .then(resolve)
+      .finally(stopWatching);
+  });
+}
+
 /** A fresh fix if one comes in time, else the last known one. */
 export async function findFix(): Promise<Fix | null> {
-  const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
   const [fresh, lastKnown] = await Promise.all([
-    within(FIX_WAIT_MS, Location.getCurrentPositionAsync(options)),
+    freshLocation(),
     within(FIX_WAIT_MS, Location.getLastKnownPositionAsync()),
   ]);
   const location = fresh ?? lastKnown;
