@@ -44,7 +44,12 @@ service cloud.firestore {
 
     function isLine(text, shortest, longest) {
       return text is string && text.trim().size() >= shortest && text.size() <= longest
-        && text.matches('[^\\p{Cc}]*');
+        && text.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}]*');
+    }
+
+    // The shape that callables accept, so that whatever is written here can be named in a call.
+    function isId(id) {
+      return id.matches('[A-Za-z0-9-]{1,64}');
     }
 
     function isPoint(data) {
@@ -61,7 +66,7 @@ service cloud.firestore {
       function isWallet(wallet) {
         return hasExactly(wallet, ['provider', 'number'])
           && wallet.provider in ['bkash', 'nagad', 'rocket']
-          && wallet.number.matches('01[0-9]{9,10}');
+          && wallet.number.matches(wallet.provider == 'rocket' ? '01[0-9]{10}' : '01[0-9]{9}');
       }
 
       function isProfileEdit(user) {
@@ -109,7 +114,7 @@ service cloud.firestore {
       match /blocks/{blockedId} {
         function isBlock(block) {
           return hasExactly(block, ['riderIds', 'name', 'createdAt'])
-            && blockedId != userId
+            && isId(blockedId) && blockedId != userId
             && block.riderIds == [userId, blockedId]
             && isLine(block.name, 1, 40)
             && block.createdAt is int;
@@ -154,14 +159,19 @@ service cloud.firestore {
     match /messages/{messageId} {
       function isMessage(message) {
         return hasExactly(message, ['id', 'rideId', 'senderId', 'body', 'sentAt'])
-          && message.id == messageId
+          && isId(messageId) && message.id == messageId
           && isMe(message.senderId)
           && message.body is string && message.body.trim().size() >= 1 && message.body.size() <= 500
           && message.sentAt == request.time;
       }
 
+      // A suspended user may write while finishing a ride, and not to the people of past ones.
+      function mayWriteTo(rideId) {
+        return isMemberOf(rideId) && (isActive() || isTravellingOn(rideId));
+      }
+
       allow read: if isMemberOf(resource.data.rideId);
-      allow create: if isMessage(request.resource.data) && isMemberOf(request.resource.data.rideId);
+      allow create: if isMessage(request.resource.data) && mayWriteTo(request.resource.data.rideId);
     }
 
     match /pings/{pingId} {

@@ -24,7 +24,8 @@ export type Rating = z.output<typeof verdictSchema> & {
 export function ratableRiders(ride: Ride, userId: string): { id: string; name: string }[] {
   const riders = [
     { ...ride.host, riderId: ride.hostId, status: 'aboard', fromM: 0, toM: ride.distanceM },
-    ...ride.joiners,
+    // A joiner who is not yet marked aboard may never have come.
+    ...ride.joiners.filter((joiner) => joiner.status !== 'accepted'),
   ];
   const me = riders.find((rider) => rider.riderId === userId);
   if (!me) return [];

@@ -18,7 +18,10 @@ export const walletSchema = z
   })
   .refine(isWalletNumber, { ...because('wallet_invalid'), path: ['number'] });
 
+/** An id copied from a wallet's SMS brings its label and full stop along: "TrxID 9AB7XK2L4M." */
+const AROUND_TRANSACTION_ID = /^(TRX|TXN|TRANSACTION)\.?ID[:#]?|[.,।]$/g;
+
 export const transactionIdSchema = z
   .string()
-  .overwrite(toCode)
+  .overwrite((typed) => toCode(typed).replace(AROUND_TRANSACTION_ID, ''))
   .regex(/^[A-Z0-9]{8,20}$/, because('transaction_id_invalid'));

@@ -17,6 +17,11 @@ function isSamePlace(a: Pin, b: Pin): boolean {
   return a.lat === b.lat && a.lng === b.lng;
 }
 
+/** A request that is waiting or was granted, so that asking again is a repeat. */
+export function isStanding(seat: Seat | null): boolean {
+  return seat !== null && (isWaiting(seat) || sharesFare(seat.status));
+}
+
 export function requestSeat(
   state: RideState,
   joiner: User,
@@ -25,7 +30,7 @@ export function requestSeat(
 ): RideState {
   const { ride } = state;
   const earlier = findSeat(state, joiner.id);
-  if (earlier && (isWaiting(earlier) || sharesFare(earlier.status))) {
+  if (earlier && isStanding(earlier)) {
     if (isSamePlace(earlier.pickup, pickup) && isSamePlace(earlier.drop, drop)) return state;
     throw new Refusal('already_requested');
   }

@@ -7,6 +7,9 @@ import { findSeat } from './seats';
 
 type News = { userId: string; kind: NoticeKind; amount?: number };
 
+/** `actorId` is null when the server made the change itself. */
+type Occasion = { changeId: string; actorId: string | null; now: Instant };
+
 function newsOfStatus(before: Ride, after: Ride, seat: Seat): News[] {
   const { hostId } = after;
   const { riderId } = seat;
@@ -60,8 +63,7 @@ function newsOfRide(before: Ride, after: Ride): News[] {
 export function noticesOfChange(
   before: RideState,
   after: RideState,
-  actorId: string | null,
-  now: Instant,
+  { changeId, actorId, now }: Occasion,
 ): Notice[] {
   const news = newsOfRide(before.ride, after.ride);
   for (const seat of after.seats) {
@@ -72,7 +74,7 @@ export function noticesOfChange(
 
   return news
     .filter(({ userId }) => userId !== actorId)
-    .map((item) => rideNotice(after.ride, { ...item, dueAt: now }, `${now}-${actorId}`));
+    .map((item) => rideNotice(after.ride, { ...item, dueAt: now }, changeId));
 }
 
 /** The reminders that should be waiting for this ride: one for each member, unless it is cancelled. */

@@ -44,7 +44,11 @@ async function deleteOwnDocuments(server: Server, userId: string): Promise<void>
     db.collection(paths.ratings).where('fromId', '==', userId),
     db.collection(paths.ratings).where('toId', '==', userId),
   ];
-  await Promise.all([...owned.map(deleteAll), db.doc(paths.selfie(userId)).delete()]);
+  await Promise.all([
+    ...owned.map(deleteAll),
+    db.doc(paths.selfie(userId)).delete(),
+    db.collection(paths.roles).doc(userId).delete(),
+  ]);
 }
 
 /** One bounded pass over an account marked `deleting`. Every step can be repeated. */

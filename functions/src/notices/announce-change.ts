@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Notice } from '@/domain/notice';
 import { noticesOfChange, remindersOf } from '@/domain/ride-rules/news';
 import * as logger from 'firebase-functions/logger';
 
 import type { RideContext } from '../rides/change-ride';
+import { readRide } from '../rides/read-ride';
 import type { RideChange } from '../rides/ride-documents';
 import { alertNotices } from '../search/alert-notices';
 import { trySms } from '../sms/try-sms';
@@ -13,21 +16,27 @@ import { sendNotices } from './send-notices';
 type Announcement = (context: RideContext, change: RideChange) => Promise<void>;
 
 const tellRiders: Announcement = async ({ server, user, now }, { before, after }) => {
-  if (before) await sendNotices(server, noticesOfChange(before, after, user?.id ?? null, now));
+  if (!before) return;
+  const occasion = { changeId: randomUUID(), actorId: user?.id ?? null, now };
+  await sendNotices(server, noticesOfChange(before, after, occasion));
 };
+
+function without(reminders: Notice[], others: Notice[]): Notice[] {
+  return reminders.filter(({ userId }) => !others.some((other) => other.userId === userId));
+}
 
 /** A reminder is written whatever Settings say today. The phone applies the choice, which can change before it is due. */
 const updateReminders: Announcement = async ({ server, now }, { before, after }) => {
   const had = before ? remindersOf(before.ride) : [];
   const has = remindersOf(after.ride);
-  const notIn = (others: Notice[]) => (reminder: Notice) =>
-    !others.some((other) => other.userId === reminder.userId);
+  const added = without(has, had).filter((reminder) => reminder.dueAt > now);
+  await Promise.all(added.map((reminder) => server.push.schedule(reminder)));
 
-  const added = has.filter(notIn(had)).filter((reminder) => reminder.dueAt > now);
-  await Promise.all([
-    ...added.map((reminder) => server.push.schedule(reminder)),
-    ...had.filter(notIn(has)).map((reminder) => server.push.withdraw(reminder)),
-  ]);
+  // A withdrawal or cancellation can overtake an acceptance, and finds no reminder to take back yet.
+  const mayBeOvertaken = before !== null && added.length > 0;
+  const due = mayBeOvertaken ? remindersOf(await readRide(server, after.ride.id)) : has;
+  const unwanted = without([...had, ...added], due);
+  await Promise.all(unwanted.map((reminder) => server.push.withdraw(reminder)));
 };
 
 /** An accepted rider may be standing at the kerb with no data, so a cancellation also goes by SMS. */

@@ -1,25 +1,17 @@
 import { END_RIDE } from '@/domain/calls/rides';
 import type { Ping } from '@/domain/ping';
 import * as travelling from '@/domain/ride-rules/travelling';
-import { AFTER_RIDE_MS } from '@/domain/schedule';
 
 import { defineAction } from '../action';
 import { listOf } from '../snapshots';
-import { changeOwnRide, type RideContext, type RideRule } from './change-ride';
-import { pingsOf } from './ride-pings';
-
-/** Completes a ride and dates its pings for the sweep to delete. */
-export function completion({ server, now }: RideContext): RideRule {
-  return async (state, tx) => {
-    const pings = await tx.get(pingsOf(server, state.ride.id));
-    const ended = travelling.endRide(state, listOf<Ping>(pings), now);
-    if (ended !== state) {
-      for (const ping of pings.docs) tx.update(ping.ref, { expiresAt: now + AFTER_RIDE_MS });
-    }
-    return ended;
-  };
-}
+import { changeOwnRide } from './change-ride';
+import { expirePings, pingsOf } from './ride-pings';
 
 export const endRide = defineAction(END_RIDE, ({ request, ...context }) =>
-  changeOwnRide(context, request.rideId, completion(context)),
+  changeOwnRide(context, request.rideId, async (state, tx) => {
+    const pings = await tx.get(pingsOf(context.server, request.rideId));
+    const ended = travelling.endRide(state, listOf<Ping>(pings), context.now);
+    if (ended !== state) expirePings(tx, pings, context.now);
+    return ended;
+  }),
 );

@@ -21,9 +21,11 @@ export const refreshRides = defineAction(REFRESH_RIDES, async (context) => {
       .get(),
   ]);
 
+  const rideIds = new Set([...ahead.docs, ...unsettled.docs].map(({ id }) => id));
+
   // Every change to a ride takes its host's name and wallet afresh, so only a joiner's card needs a rule.
   await Promise.all(
-    [...ahead.docs, ...unsettled.docs].map(({ id }) =>
+    [...rideIds].map((id) =>
       changeRide(context, id, async (state, tx) => {
         const rider = liveUser(await tx.get(server.db.doc(paths.user(user.id))));
         return rider ? withSeat(state, rider.id, { rider: riderCard(rider) }) : state;

@@ -1,12 +1,13 @@
 import { paths } from '@/domain/paths';
 import { isBeforeStart } from '@/domain/ride-rules/allowed';
 import { cancelRide } from '@/domain/ride-rules/hosting';
+import { endRide } from '@/domain/ride-rules/travelling';
 import { FORGOTTEN_RIDE_MS, STALE_RIDE_MS } from '@/domain/schedule';
 import type { Instant } from '@/domain/time';
 import type { Query } from 'firebase-admin/firestore';
 
 import { changeRide, type RideContext, type RideRule } from '../rides/change-ride';
-import { completion } from '../rides/end-ride';
+import { expirePings, pingsOf } from '../rides/ride-pings';
 import type { Server } from '../server';
 
 const RIDES_A_SWEEP = 200;
@@ -34,6 +35,10 @@ export function completeForgottenRides(server: Server, now: Instant): Promise<vo
     .where('status', '==', 'in_progress')
     .where('startedAt', '<=', now - FORGOTTEN_RIDE_MS);
 
-  const context = { server, user: null, now };
-  return changeEach(context, forgotten, completion(context));
+  return changeEach({ server, user: null, now }, forgotten, async (state, tx) => {
+    // A phone that is still pinging is on some later journey, so no ping may shorten a leg.
+    const ended = endRide(state, [], now);
+    if (ended !== state) expirePings(tx, await tx.get(pingsOf(server, state.ride.id)), now);
+    return ended;
+  });
 }
