@@ -4,11 +4,14 @@ import type { ReactNode } from 'react';
 
 import { PlainStack } from '@/components/navigation/plain-stack';
 import { BackgroundDuties } from '@/components/session/background-duties';
+import { CrashContext } from '@/components/session/crash-context';
 import { ProfileLoading } from '@/components/session/profile-loading';
 import { UserProvider } from '@/components/session/user-provider';
 import { useHasSignedUp } from '@/hooks/use-has-signed-up';
 import { useProfile } from '@/hooks/use-profile';
 import { useSignOutWhenDeleted } from '@/hooks/use-sign-out';
+
+export { CrashBoundary as ErrorBoundary } from '@/components/session/crash-boundary';
 
 export default function RootLayout(): ReactNode {
   const profile = useProfile();
@@ -20,6 +23,7 @@ export default function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={DarkTheme}>
       <StatusBar style="light" />
+      <CrashContext userName={user?.name ?? ''} />
       <UserProvider user={user}>
         <PlainStack>
           <Stack.Protected guard={hasSignedUp}>

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { createEmulatedFirebase } from './emulated-firebase';
+import { withDevMenu } from './menu/with-dev-menu';
 import type * as Phone from './phone';
 import { PlaceholderAd } from './stand-ins/ad-slot';
 import { fakeBilling } from './stand-ins/billing';
@@ -17,16 +18,19 @@ import { simulatedDrive } from './stand-ins/simulated-drive';
 const { device }: typeof Phone =
   Platform.OS === 'web' ? require('./preview/browser') : require('./phone');
 
-registerRootComponent(
-  createApp(
-    {
-      firebase: createEmulatedFirebase(device.emulatorHost, device.persistence),
-      push: createFakePush(),
-      billing: fakeBilling,
-      crashReporter: terminalCrashReporter,
-      faceCounter: fakeFaceCounter,
-      tracker: simulatedDrive,
-    },
-    { ...device.views, AdSlot: PlaceholderAd },
-  ),
+const push = createFakePush();
+
+const App = createApp(
+  {
+    firebase: createEmulatedFirebase(device.emulatorHost, device.persistence),
+    push,
+    billing: fakeBilling,
+    crashReporter: terminalCrashReporter,
+    faceCounter: fakeFaceCounter,
+    tracker: simulatedDrive,
+  },
+  { ...device.views, AdSlot: PlaceholderAd },
 );
+
+// Screenshots are drawn from an exported bundle, where `__DEV__` is false.
+registerRootComponent(__DEV__ ? withDevMenu(App, push) : App);

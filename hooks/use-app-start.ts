@@ -31,7 +31,9 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: { queries: { ...policy, refetchOnReconnect: true }, mutations: policy },
     queryCache: new QueryCache({ onError: (error) => reportFailure(error) }),
-    mutationCache: new MutationCache({ onError: (error) => reportFailure(error) }),
+    mutationCache: new MutationCache({
+      onError: (error, request) => reportFailure(error, request),
+    }),
   });
 }
 

@@ -9,6 +9,9 @@ export type Billing = {
   purchase: () => Promise<PurchaseOutcome>;
   /** The store account's receipt, or null if it has bought nothing. */
   restore: () => Promise<string | null>;
-  /** Calls back when a pending purchase completes or the plan renews. */
+  /**
+   * Calls back with every receipt that `purchase` did not return: a pending purchase that completed,
+   * or a renewal. One that came while the app was closed is given to the next listener.
+   */
   onEntitlementChange: (listener: (receipt: string) => void) => () => void;
 };

@@ -1,3 +1,4 @@
 import type { Action } from '../action';
+import { redeemReceipt } from './redeem-receipt';
 
-export const subscriptionActions: Action[] = [];
+export const subscriptionActions: Action[] = [redeemReceipt];
