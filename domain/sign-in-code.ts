@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { because, Refusal } from './refusal';
+import { because, Refusal, toRefusal } from './refusal';
 import { DAY_MS, type Instant, MINUTE_MS } from './time';
-import { toCode } from './typed-text';
+import { toAsciiDigits, toCode } from './typed-text';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -20,6 +20,11 @@ export const codeSchema = z
   .overwrite(toCode)
   .regex(/^\d+$/, because('code_malformed'))
   .length(CODE_LENGTH, because('code_malformed'));
+
+/** The code so far in whatever was typed or pasted, even a whole SMS. */
+export function digitsOfCode(typed: string): string {
+  return toAsciiDigits(typed).replace(/\D/g, '').slice(0, CODE_LENGTH);
+}
 
 /** One number's sign-in record. Failures and the lock belong to the number, so a new code resets neither. */
 export type CodeRecord = {
@@ -60,9 +65,18 @@ export function issueCode(record: CodeRecord, hash: string, now: Instant): CodeR
   };
 }
 
-/** A code that the gateway did not take costs the number none of its allowance. */
-export function refundCode(record: CodeRecord, issuedAt: Instant): CodeRecord {
-  return { ...record, sentAt: record.sentAt.filter((at) => at !== issuedAt) };
+/** A code that was not sent costs the number none of its allowance, and the earlier code works again. */
+export function refundCode(
+  record: CodeRecord,
+  earlierCode: CodeRecord['code'],
+  issuedAt: Instant,
+): CodeRecord {
+  return {
+    ...record,
+    // A lock that came meanwhile has cleared the code, and it stays cleared.
+    code: record.code === null ? null : earlierCode,
+    sentAt: record.sentAt.filter((at) => at !== issuedAt),
+  };
 }
 
 /** The refusal is returned and not thrown, because a failure has to be stored before it is reported. */
@@ -86,4 +100,14 @@ export function judgeGuess(
   }
   const lockedRecord = { ...record, code: null, failures: 0, lockedUntil: now + LOCK_MS };
   return { record: lockedRecord, refusal: locked(lockedRecord, now) };
+}
+
+/** How long until a number may ask for another code, and whether guessing is locked until then. */
+export type CodeWait = { waitMs: number; isLocked: boolean };
+
+/** The wait that a failed call announces, if it announces one. */
+export function announcedWait(error: unknown): CodeWait | null {
+  const { reason, facts } = toRefusal(error);
+  if (reason !== 'code_too_soon' && reason !== 'code_locked') return null;
+  return { waitMs: facts.waitMs, isLocked: reason === 'code_locked' };
 }

@@ -22,7 +22,7 @@ type Props = Pick<HeaderProps, 'onBack'> & {
   children: ReactNode;
 };
 
-/** One question, one line of reason, one answer. Each page is a route, so Android's back goes one step back. */
+/** One question, one line of reason, one answer. */
 export function FlowPage({ step, question, reason, onBack, footer, children }: Props): ReactNode {
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const gutter = isNarrow ? SPACE.gutter : SPACE.flow;

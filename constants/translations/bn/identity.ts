@@ -23,6 +23,7 @@ export const signIn: typeof en.signIn = {
   resendIn: '{{countdown}} পরে নতুন কোড নিতে পারবেন',
   resent: 'নতুন কোড পাঠানো হয়েছে।',
   lockedFor: '{{countdown}} পরে চেষ্টা করুন',
+  unlocked: 'লক খুলে গেছে। এবার নতুন কোড নিন।',
 };
 
 export const signUp: typeof en.signUp = {

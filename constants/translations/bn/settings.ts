@@ -32,6 +32,7 @@ export const settings: typeof en.settings = {
   },
   signOut: 'সাইন আউট',
   signOutTitle: 'সাইন আউট করবেন?',
+  signOutConfirm: 'হ্যাঁ, সাইন আউট করুন',
   signOutMessage:
     'এই ফোনে SOS, রিমাইন্ডার আর লাইভ লোকেশন বন্ধ হয়ে যাবে। আবার ঢুকতে এসএমএসের কোড লাগবে।',
 };

@@ -21,6 +21,7 @@ export const signIn = {
   resendIn: 'New code in {{countdown}}',
   resent: 'A new code is on its way.',
   lockedFor: 'Try again in {{countdown}}',
+  unlocked: 'The lock has ended. Ask for a new code.',
 };
 
 export const signUp = {

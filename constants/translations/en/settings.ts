@@ -30,6 +30,7 @@ export const settings = {
   },
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',
+  signOutConfirm: 'Yes, sign out',
   signOutMessage:
     'SOS, reminders and your live location stop here. You will need an SMS code to sign in again.',
 };

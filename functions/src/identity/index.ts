@@ -1,3 +1,5 @@
 import type { Action } from '../action';
+import { declareGender } from './declare-gender';
+import { uploadSelfie } from './upload-selfie';
 
-export const identityActions: Action[] = [];
+export const identityActions: Action[] = [uploadSelfie, declareGender];

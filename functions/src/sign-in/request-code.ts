@@ -20,18 +20,25 @@ export const requestCode = definePublicAction(
   REQUEST_CODE,
   async ({ server, request: { phone, locale }, address, now }) => {
     await spendDailyAllowance(server, `codes from ${address}`, DAILY_CODES_AN_ADDRESS, now);
-    await spendDailyAllowance(server, 'codes', DAILY_CODES_IN_ALL, now);
 
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const ref = codeRecordRef(server, phone);
-    await server.db.runTransaction(async (tx) => {
-      tx.set(ref, issueCode(await loadCodeRecord(tx, ref), hashCode(server, phone, code), now));
+    const earlierCode = await server.db.runTransaction(async (tx) => {
+      const record = await loadCodeRecord(tx, ref);
+      tx.set(ref, issueCode(record, hashCode(server, phone, code), now));
+      return record.code;
     });
 
-    if ((await trySms(server, phone, wordsIn(locale)('signIn.sms', { code }))) === 'sent') return;
-    await server.db.runTransaction(async (tx) => {
-      tx.set(ref, refundCode(await loadCodeRecord(tx, ref), now));
-    });
-    throw new Refusal('sms_failed');
+    try {
+      // Spent this late so that refused requests cannot use up the allowance that everyone shares.
+      await spendDailyAllowance(server, 'codes', DAILY_CODES_IN_ALL, now);
+      const status = await trySms(server, phone, wordsIn(locale)('signIn.sms', { code }));
+      if (status === 'failed') throw new Refusal('sms_failed');
+    } catch (error) {
+      await server.db.runTransaction(async (tx) => {
+        tx.set(ref, refundCode(await loadCodeRecord(tx, ref), earlierCode, now));
+      });
+      throw error;
+    }
   },
 );

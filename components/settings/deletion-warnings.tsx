@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { hasSubscription } from '@/domain/user';
+import { useNow } from '@/hooks/use-now';
+import { useUser } from '@/hooks/use-profile';
+
+
+/** The money at stake in deleting the account. None of it prevents the deletion. */
+export function DeletionWarnings(): ReactNode {
+  const { t } = useTranslation();
+  const isSubscribed = hasSubscription(useUser(), useNow());
+
+  return (
+    <>
+      {isSubscribed && (
+        <Banner tone="waiting" icon="sparkles" message={t('deleteAccount.subscribed')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageChoice } from '@/components/sign-in/language-choice';
+import { Sheet } from '@/components/ui/sheet';
+import { type Locale, LOCALES } from '@/domain/locale';
+import { useChooseLocale } from '@/hooks/use-locale';
+
+export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const chooseLocale = useChooseLocale();
+
+  const choose = (locale: Locale): void => {
+    chooseLocale(locale);
+    onClose();
+  };
+
+  return (
+    <Sheet title={t('settings.language')} onClose={onClose}>
+      {LOCALES.map((locale) => (
+        <LanguageChoice key={locale} locale={locale} onPress={() => choose(locale)} />
+      ))}
+    </Sheet>
+  );
+}
