@@ -10,3 +10,6 @@ export type Message = {
   body: string;
   sentAt: Instant;
 };
+
+/** The phone makes the id, so that a retry cannot send the message twice. */
+export type UnsentMessage = Omit<Message, 'sentAt'>;

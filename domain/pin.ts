@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isInBangladesh } from './bangladesh';
+import type { Pin } from './point';
 import { because } from './refusal';
 import { toOneLine } from './typed-text';
 
@@ -17,3 +18,10 @@ export const labelSchema = z
   .max(LABEL_MAX_LENGTH, because('label_too_long'));
 
 export const pinSchema = pointSchema.safeExtend({ label: labelSchema });
+
+/** A form's place field, which starts empty. */
+export const chosenPinSchema = pinSchema
+  .nullable()
+  .pipe(z.custom<Pin>((pin) => pin !== null, because('place_missing')));
+
+export const stretchSchema = z.object({ pickup: pinSchema, drop: pinSchema });

@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { chosenPinSchema, labelSchema } from './pin';
 import type { Pin } from './point';
 
 /** Firestore rules cannot count documents, so the limit on saved places is a set of fixed ids. */
@@ -8,3 +11,15 @@ export type SavedPlace = Pin & {
   /** The owner's private name for it, such as "Gym". Empty for Home and Work. Other riders see only `label`. */
   name: string;
 };
+
+export function hasOwnName(id: SavedPlace['id']): boolean {
+  return id !== 'home' && id !== 'work';
+}
+
+export function savedPlaceFormSchema(
+  id: SavedPlace['id'],
+): z.ZodType<SavedPlace, { name: string; pin: Pin | null }> {
+  return z
+    .object({ name: hasOwnName(id) ? labelSchema : z.string(), pin: chosenPinSchema })
+    .transform(({ name, pin }) => ({ ...pin, id, name }));
+}

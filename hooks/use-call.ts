@@ -12,3 +12,11 @@ export function useCall<Schema extends z.ZodType, Response>(
 ): Mutation<z.input<Schema>, Response> {
   return useMutation({ mutationFn: (request: z.input<Schema>) => callServer(call, request) });
 }
+
+/**
+ * Runs an action and then a next step. A listener often redraws the screen before the reply arrives,
+ * and `mutate` drops its callback once its button is gone. A failure is left in `action.error`.
+ */
+export function runThen<Input>(action: Mutation<Input>, input: Input, next: () => void): void {
+  action.mutateAsync(input).then(next, () => {});
+}

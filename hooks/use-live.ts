@@ -1,4 +1,4 @@
-import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { reportFailure } from '@/services/failures';
@@ -38,7 +38,7 @@ export function useLive<T>(source: Source<T> | null, { keep = false } = {}): Loa
         setStatus({ attemptKey, isFresh: isFromServer, error: null });
       },
       (error) => {
-        reportFailure(error);
+        reportFailure(error, source.key);
         setStatus({ attemptKey, isFresh: false, error });
       },
     );
@@ -54,7 +54,10 @@ export function useLive<T>(source: Source<T> | null, { keep = false } = {}): Loa
   };
 }
 
-type Fetched<T> = Pick<UseQueryResult<T>, 'data' | 'error' | 'isRefetching' | 'refetch'>;
+type Fetched<T> = Pick<Loadable<T>, 'data' | 'error'> & {
+  isRefetching: boolean;
+  refetch: () => unknown;
+};
 
 /** A one-off query, in the same shape as a listener. */
 export function toLoadable<T>({ data, error, isRefetching, refetch }: Fetched<T>): Loadable<T> {

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { startOfDhakaDay } from '@/domain/dhaka-time';
+import type { Ride } from '@/domain/ride';
+import type { TimeWindow } from '@/domain/search/journey';
 import { DAY_MS, type Instant, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 export function formatTaka(t: TFunction, amount: number): string {
@@ -23,6 +25,14 @@ export function formatMoment(t: TFunction, at: Instant, now: Instant): string {
   return t('units.dateAndTime', { at });
 }
 
+export function formatWindow(t: TFunction, { from, to }: TimeWindow, now: Instant): string {
+  const isOneDay = startOfDhakaDay(from) === startOfDhakaDay(to);
+  return t('plan.between', {
+    from: formatMoment(t, from, now),
+    to: isOneDay ? t('units.clock', { at: to }) : formatMoment(t, to, now),
+  });
+}
+
 /** Minutes and seconds, as 9:05, in ASCII digits. */
 export function formatCountdown(leftMs: number): string {
   const wholeMs = Math.ceil(leftMs / SECOND_MS) * SECOND_MS;
@@ -33,4 +43,9 @@ export function formatCountdown(leftMs: number): string {
 /** A deleted account has no name. */
 export function formatName(t: TFunction, name: string | null): string {
   return name ?? t('common.formerRider');
+}
+
+export function formatMemberName(t: TFunction, ride: Ride, userId: string): string {
+  const joiner = ride.joiners.find(({ riderId }) => riderId === userId);
+  return formatName(t, userId === ride.hostId ? ride.host.name : (joiner?.name ?? null));
 }

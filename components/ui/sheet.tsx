@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/layout';
 import { COLOR } from '@/constants/palette';
 
-import { Row } from './boxes';
+import { Row, SideBySide } from './boxes';
+import { Button } from './button';
 import { Footer } from './footer';
 import { Glass } from './glass';
 import { IconButton } from './icon-button';
@@ -51,25 +52,44 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   );
 }
 
-type SheetProps = OverlayProps & { title: string; footer?: ReactNode };
+type SheetProps = OverlayProps & {
+  title: string;
+  footer?: ReactNode;
+  /** Makes closing ask first. */
+  isDirty?: boolean;
+};
 
 /** A stray tap outside does not close it, since it may hold typed text. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, footer, isDirty, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const [isAsking, setAsking] = useState(false);
+  const close = isDirty ? () => setAsking(true) : onClose;
+
+  const question = (
+    <>
+      <Text type="strong" role="alert" centred>
+        {t('common.discardTitle')}
+      </Text>
+      <SideBySide>
+        <Button kind="destructive" label={t('common.discard')} onPress={onClose} />
+        <Button label={t('common.keepEditing')} onPress={() => setAsking(false)} />
+      </SideBySide>
+    </>
+  );
   const heading = (
     <Row style={styles.heading}>
       <Text type="title" role="heading" style={styles.title}>
         {title}
       </Text>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      <IconButton icon="close" label={t('common.close')} onPress={close} />
     </Row>
   );
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={close}>
       <KeyboardSafe style={[styles.scrim, { paddingTop: top + SPACE.section }]}>
-        <SheetPanel heading={heading} footer={footer}>
+        <SheetPanel heading={heading} footer={isAsking ? question : footer}>
           {children}
         </SheetPanel>
       </KeyboardSafe>

@@ -2,16 +2,14 @@ import type * as en from '../en/search';
 
 export const find: typeof en.find = {
   title: 'রাইড খুঁজুন',
-  window: 'সময় বেছে নিন',
   nowHint: 'এখন থেকে ৩০ মিনিটের মধ্যে যেসব রাইড ছাড়ছে।',
   from: 'এই সময়ের পরে',
   to: 'এই সময়ের আগে',
-  womenOnly: 'শুধু নারীদের রাইড',
   womenOnlyHint: 'সবার জন্য খোলা রাইডগুলো দেখাবে না।',
   search: 'খুঁজুন',
   resultsTitle: 'আপনার পথে যাচ্ছেন',
+  refresh: 'আবার খুঁজুন',
   change: 'খোঁজ বদলান',
-  between: '{{from}} থেকে {{to}}',
   overlap: 'পথ মেলে {{percent}}%',
   walk: 'হাঁটা {{distance}}',
   noneTitle: 'আপনার পথে কোনো রাইড নেই',

@@ -1,0 +1,81 @@
+import type * as en from '../en/planning';
+
+export const plan: typeof en.plan = {
+  pickup: 'কোথা থেকে',
+  destination: 'কোথায় যাবেন',
+  when: 'কখন',
+  now: 'এখনই',
+  later: 'পরে',
+  between: '{{from}} থেকে {{to}}',
+  womenOnly: 'শুধু নারীদের জন্য',
+  womenOnlyLocked: 'নারীদের রাইড ব্যবহার করতে আপনার জেন্ডার জানান।',
+  addContact: 'জরুরি কন্টাক্ট যোগ করুন',
+};
+
+export const offer: typeof en.offer = {
+  title: 'রাইড দিন',
+  blockedTitle: 'রাইডের আগে আর একটি ধাপ',
+  blockedHint: 'পথমিলে সবাই যাচাই করা, আর সবারই একজন জরুরি কন্টাক্ট থাকে।',
+  via: 'কোন পথ ধরে',
+  viaHint: 'যে রাস্তায় যাবেন তার সর্বোচ্চ ৩টি জায়গা যোগ করুন। তাতে বেশি যাত্রী আপনাকে পাবেন।',
+  otherVia: 'অন্য জায়গা',
+  departure: 'ছাড়ার সময়',
+  seeSubscription: 'সাবস্ক্রিপশন দেখুন',
+  repeat: 'প্রতি কর্মদিবসে দিন',
+  days: 'কোন কোন দিন',
+  repeatHint: '{{until, date}} পর্যন্ত এই দিনগুলোতে একটি করে রাইড। প্রতিটি আলাদা করে বাতিল করা যাবে।',
+  weekdays: {
+    sun: 'রবি',
+    mon: 'সোম',
+    tue: 'মঙ্গল',
+    wed: 'বুধ',
+    thu: 'বৃহস্পতি',
+    fri: 'শুক্র',
+    sat: 'শনি',
+  },
+  vehicle: 'কিসে যাবেন',
+  seats: 'সহযাত্রীদের জন্য আসন',
+  fewerSeats: 'আসন কমান',
+  moreSeats: 'আসন বাড়ান',
+  crowded: 'এতে আপনি ছাড়া সাধারণত {{usual}} জন বসতে পারেন।',
+  fare: 'মোট ভাড়া (৳)',
+  fareHint: 'পুরো পথের ভাড়া। আপনিসহ সবাই মিলে ভাগ করবেন।',
+  fareEstimate: '{{distance}} পথে আনুমানিক ৳{{estimate}}। আপনিসহ সবাই মিলে ভাগ করবেন।',
+  womenOnlyHint: 'যাঁরা নিজেকে নারী বলে জানিয়েছেন, শুধু তাঁরাই দেখতে ও উঠতে পারবেন।',
+  checkAbove: 'উপরে লাল লেখাগুলো দেখুন।',
+  post: 'রাইড পোস্ট করুন',
+};
+
+export const home: typeof en.home = {
+  upcoming: 'সামনের রাইড',
+  commute: 'আপনার নিয়মিত পথ',
+  noRides: 'সামনে কোনো রাইড নেই। আপনার পথের কাউকে খুঁজুন, অথবা নিজেই রাইড দিন।',
+  requests_one: '{{count}}টি অনুরোধ',
+  requests_other: '{{count}}টি অনুরোধ',
+  rideAgain: 'আবার যাব',
+  returnTrip: 'ফিরতি পথ',
+  backToTrip: 'লাইভ ট্রিপে ফিরুন',
+  lastRide: 'আপনার শেষ রাইড',
+  lastRideHint: 'ভাড়া মেটানো, রেটিং আর SOS',
+  waiting: 'পাঠানোর অপেক্ষায়',
+  waitingHint: 'ইন্টারনেট পেলেই পোস্ট হয়ে যাবে। পথমিল খোলা রাখুন।',
+  notPosted: 'পোস্ট হয়নি',
+  postAgain: 'আবার পোস্ট করুন',
+  discardTitle: 'রাইডটি বাদ দেবেন?',
+  discardMessage: 'এই ফোন থেকে এটি আর পাঠানো হবে না।',
+  discardConfirm: 'হ্যাঁ, বাদ দিন',
+};
+
+export const history: typeof en.history = {
+  owes: 'আপনি দেবেন',
+  owed: 'আপনি পাবেন',
+  filters: {
+    all: 'সব রাইড',
+    owes: 'দেওয়া বাকি',
+    owed: 'পাওয়া বাকি',
+  },
+  noneTitle: 'আগের কোনো রাইড নেই',
+  noneHint: 'আপনার রাইড আর ভাড়ার ভাগ এখানে জমা থাকবে।',
+  settledTitle: 'সব মিটে গেছে',
+  settledHint: 'এখানে কিছু বাকি নেই।',
+};

@@ -1,0 +1,63 @@
+import type * as en from '../en/settling';
+
+export const settle: typeof en.settle = {
+  title: 'ভাড়া মেটান',
+  yourShare: 'আপনার ভাগ',
+  payTo: 'পাবেন হোস্ট {{name}}',
+  ofFare: 'মোট ভাড়া ৳{{amount}}',
+  toCollect: '৳{{amount}} পাওয়া বাকি',
+  joiners: 'সহযাত্রীদের ভাগ',
+  leftEarly: 'আগে নেমেছেন, তাই যতটুকু গেছেন ততটুকুরই ভাড়া দেবেন।',
+  notFinal: 'আপনি নামার পর, কারা উঠেছেন হোস্ট তা জানালেই আপনার ভাগ চূড়ান্ত হবে।',
+  awaitingHost: 'হোস্ট টাকা পেয়েছেন কি না, তাঁর উত্তরের অপেক্ষায়।',
+  nothingToPay: 'সব মিটে গেছে। এই রাইডে আপনার কিছু বাকি নেই।',
+  hostGone: 'হোস্ট পথমিল ছেড়ে গেছেন, তাই এখানে আর কিছু মেটানোর নেই।',
+  howToPay: 'কীভাবে দেবেন?',
+  cash: 'ক্যাশ',
+  payCash: 'ক্যাশে দিন',
+  payCashHint: 'হোস্টের হাতে দিন',
+  cashTitle: '৳{{amount}} দিয়েছেন?',
+  cashMessage: 'আগে টাকাটা হাতে দিন। তারপর হোস্ট জানাবেন যে পেয়েছেন।',
+  cashConfirm: 'হ্যাঁ, দিয়েছি',
+  payOnline: 'অনলাইনে দিন',
+  sendBy: '{{provider}} দিয়ে পাঠান',
+  transferSteps: '{{provider}} খুলে সেন্ড মানি করুন। তারপর ট্রানজেকশন আইডিটি এখানে লিখুন।',
+  hostNumber: 'হোস্টের নম্বর',
+  amount: 'পরিমাণ (৳)',
+  transactionId: 'ট্রানজেকশন আইডি',
+  sent: 'পাঠিয়েছি',
+  transferFailed: 'টাকা পাঠানো যায়নি',
+  stillUnpaid: 'টাকা পাঠানো শেষ হয়নি, তাই আপনার ভাগ এখনো বাকি। আবার চেষ্টা করুন, অথবা ক্যাশে দিন।',
+  paidOnline: 'অনলাইন: {{transactionId}}',
+  received: 'পেয়েছি',
+  notReceived: 'পাইনি',
+};
+
+export const wallet: typeof en.wallet = {
+  title: 'ওয়ালেট নম্বর',
+  intro: 'সহযাত্রীরা তাঁদের ভাগ সরাসরি আপনার ওয়ালেটে পাঠাতে পারবেন। পথমিল কখনো আপনার টাকা রাখে না।',
+  number: 'আপনার ওয়ালেটের নম্বর',
+  numberHint: 'যাঁর কাছে আপনি ভাগ পাবেন, শুধু তিনিই এটা দেখবেন।',
+  remove: 'নম্বর মুছে শুধু ক্যাশ নিন',
+  prompt: 'ওয়ালেট নম্বর যোগ করুন',
+  promptHint: 'তার আগে সহযাত্রীরা শুধু ক্যাশেই দিতে পারবেন।',
+  providers: {
+    bkash: 'বিকাশ',
+    nagad: 'নগদ',
+    rocket: 'রকেট',
+  },
+};
+
+export const rate: typeof en.rate = {
+  title: 'রেটিং দিন',
+  intro: 'অন্যরা শুধু স্টারের গড় দেখবেন, আপনার মন্তব্য দেখবেন না।',
+  question: 'তাঁর সাথে যেতে কেমন লাগল?',
+  stars_one: '{{count}} স্টার',
+  stars_other: '{{count}} স্টার',
+  given_one: 'আপনি {{count}} স্টার দিয়েছেন',
+  given_other: 'আপনি {{count}} স্টার দিয়েছেন',
+  comment: 'মন্তব্য (না দিলেও চলবে)',
+  submit: 'রেটিং পাঠান',
+  noneTitle: 'রেটিং দেওয়ার মতো কেউ নেই',
+  finish: 'হোমে ফিরুন',
+};

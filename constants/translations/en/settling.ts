@@ -1,0 +1,63 @@
+export const settle = {
+  title: 'Settle up',
+  yourShare: 'Your share',
+  payTo: 'To {{name}}, the host',
+  ofFare: 'Of a ৳{{amount}} fare',
+  toCollect: '৳{{amount}} to collect',
+  joiners: 'Joiners’ shares',
+  leftEarly: 'You got off early, so you pay only for the stretch that you rode.',
+  notFinal: 'Your share is final once you are dropped and the host has marked who got on.',
+  awaitingHost: 'Waiting for the host to confirm your payment.',
+  nothingToPay: 'All settled. You owe nothing for this ride.',
+  hostGone: 'The host has left Pothmil, so there is nothing to settle here.',
+  howToPay: 'How will you pay?',
+  cash: 'Cash',
+  payCash: 'Pay cash',
+  payCashHint: 'Hand it to the host',
+  cashTitle: 'Have you paid ৳{{amount}}?',
+  cashMessage: 'Hand over the cash first. The host then confirms it.',
+  cashConfirm: 'Yes, I’ve paid',
+  payOnline: 'Pay online',
+  sendBy: 'Send by {{provider}}',
+  transferSteps: 'Open {{provider}} and use Send Money. Then enter the transaction ID here.',
+  hostNumber: 'Host’s number',
+  amount: 'Amount (৳)',
+  transactionId: 'Transaction ID',
+  sent: 'I’ve sent it',
+  transferFailed: 'The transfer didn’t work',
+  stillUnpaid:
+    'The transfer wasn’t finished, so your share is still unpaid. Try again, or pay cash.',
+  paidOnline: 'Online: {{transactionId}}',
+  received: 'Confirm receipt',
+  notReceived: 'Not received',
+};
+
+export const wallet = {
+  title: 'Wallet number',
+  intro:
+    'Joiners can send their shares straight to your own wallet. Pothmil never holds your money.',
+  number: 'Your wallet’s number',
+  numberHint: 'It shows only to someone who owes you a share.',
+  remove: 'Remove it and take cash only',
+  prompt: 'Add a wallet number',
+  promptHint: 'Until then, joiners can pay only in cash.',
+  providers: {
+    bkash: 'bKash',
+    nagad: 'Nagad',
+    rocket: 'Rocket',
+  },
+};
+
+export const rate = {
+  title: 'Rate riders',
+  intro: 'Others see only the average of a rider’s stars, never your comment.',
+  question: 'How was the ride with them?',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  given_one: 'You gave {{count}} star',
+  given_other: 'You gave {{count}} stars',
+  comment: 'Comment (optional)',
+  submit: 'Send rating',
+  noneTitle: 'Nobody to rate',
+  finish: 'Back to Home',
+};

@@ -1,0 +1,93 @@
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { Refusal } from '@/domain/refusal';
+import type { RideOffer } from '@/domain/ride-offer';
+import { SECOND_MS } from '@/domain/time';
+import { newId } from '@/services/ids';
+import { type PostAnswer, type QueuedRide, rideQueue, sendQueuedRide } from '@/services/ride-queue';
+
+import type { Mutation } from './use-call';
+import { useIsOnline } from './use-is-online';
+import { useUser } from './use-profile';
+import { useStored } from './use-stored';
+
+export type { QueuedRide };
+
+const RESEND_MS = 10 * SECOND_MS;
+/** How long the form waits for the server before it leaves the ride waiting on Home. */
+const PATIENCE_MS = 8 * SECOND_MS;
+
+type RideQueue = {
+  entries: QueuedRide[];
+  add: (entries: QueuedRide[], replacedId?: string) => Promise<void>;
+  discard: (rideId: string) => Promise<void>;
+  /** Sending is a query, so that the form and the background sender share one call. */
+  sending: (entry: QueuedRide) => { queryKey: string[]; queryFn: () => Promise<PostAnswer> };
+};
+
+export function useRideQueue(): RideQueue {
+  const { id: userId } = useUser();
+  const [entries, update] = useStored(rideQueue(userId));
+
+  const add: RideQueue['add'] = (added, replacedId) =>
+    update((queue) => [...queue.filter(({ rideId }) => rideId !== replacedId), ...added]);
+  const discard: RideQueue['discard'] = (rideId) => add([], rideId);
+
+  const send = async (entry: QueuedRide): Promise<PostAnswer> => {
+    const answer = await sendQueuedRide(userId, entry);
+    if (answer === 'posted') await discard(entry.rideId);
+    else if (answer !== 'unanswered') {
+      await update((queue) =>
+        queue.map((other) =>
+          other.rideId === entry.rideId ? { ...other, refusal: answer } : other,
+        ),
+      );
+    }
+    return answer;
+  };
+
+  return {
+    entries,
+    add,
+    discard,
+    sending: (entry) => ({ queryKey: ['post', entry.rideId], queryFn: () => send(entry) }),
+  };
+}
+
+/** Sends the oldest waiting post whenever there is a connection, until the server answers. */
+export function useRideQueueSender(): void {
+  const { entries, sending } = useRideQueue();
+  const next = entries.find((entry) => entry.refusal === null);
+  useQuery<PostAnswer>({
+    ...(next ? sending(next) : { queryKey: ['post'], queryFn: skipToken }),
+    enabled: useIsOnline(),
+    refetchInterval: RESEND_MS,
+  });
+}
+
+/** Every post goes through the queue. The result is the ride's id, or null when the rides are left to wait on Home. */
+export function usePostRides(replacedId?: string): Mutation<RideOffer[], string | null> {
+  const queryClient = useQueryClient();
+  const queue = useRideQueue();
+
+  return useMutation({
+    async mutationFn(offers: RideOffer[]) {
+      const queuedAt = Date.now();
+      const added = offers.map((offer) => ({ rideId: newId(), offer, queuedAt, refusal: null }));
+      await queue.add(added, replacedId);
+      if (added.length > 1) return null;
+
+      const [entry] = added;
+      const answer = await Promise.race([
+        queryClient.fetchQuery(queue.sending(entry)),
+        new Promise<PostAnswer>((resolve) => setTimeout(() => resolve('unanswered'), PATIENCE_MS)),
+      ]);
+      if (answer === 'posted') return entry.rideId;
+      if (answer === 'unanswered') return null;
+
+      // The form still holds everything, and shows the reason.
+      await queue.discard(entry.rideId);
+      throw new Refusal(answer);
+    },
+  });
+}
