@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useContacts } from '@/hooks/use-contacts';
 import { useEntitlementSync } from '@/hooks/use-entitlement-sync';
+import { useNoticeDelivery } from '@/hooks/use-notice-delivery';
+import { useRideQueueSender } from '@/hooks/use-ride-queue';
+import { useSavedPlaces } from '@/hooks/use-saved-places';
 import { useProfileLocale } from '@/hooks/use-profile-locale';
 import { useRidesAhead } from '@/hooks/use-ride';
 import { useSafetyDuties } from '@/hooks/use-safety-duties';
@@ -11,8 +14,11 @@ export function BackgroundDuties(): ReactNode {
   // The phone's copy holds what is being listened to, so these are listened to throughout.
   useContacts();
   useRidesAhead();
+  useSavedPlaces();
 
   useProfileLocale();
+  useRideQueueSender();
+  useNoticeDelivery();
   useSafetyDuties();
   useEntitlementSync();
   return null;
