@@ -6,7 +6,6 @@ import { hasSubscription } from '@/domain/user';
 import { useNow } from '@/hooks/use-now';
 import { useUser } from '@/hooks/use-profile';
 
-
 /** The money at stake in deleting the account. None of it prevents the deletion. */
 export function DeletionWarnings(): ReactNode {
   const { t } = useTranslation();
