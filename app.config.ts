@@ -18,7 +18,8 @@ export default function productionConfig({ config }: ConfigContext): ConfigConte
     plugins: [
       ...(config.plugins ?? []),
       ['react-native-maps', { androidGoogleMapsApiKey: setting('GOOGLE_MAPS_ANDROID_KEY') }],
-      '@react-native-firebase/app',
+      // ML Kit's static pods share Google's libraries through CocoaPods, which Swift packages cannot join.
+      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
       '@react-native-firebase/crashlytics',
     ],
   };

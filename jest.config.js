@@ -16,6 +16,10 @@ function onPhone({ watchPlugins, ...preset }) {
   return {
     ...preset,
     ...shared,
+    // react-native-marked's dependencies ship only as ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(marked|github-slugger|@jsamr|'),
+    ),
     resolver: support('resolver.js'),
     testEnvironment: support('phone-environment.js'),
     setupFilesAfterEnv: [support('phone-setup.ts'), support('database-setup.ts')],

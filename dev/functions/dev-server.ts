@@ -4,7 +4,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { DEV_PROJECT, emulatedFunctionUrl } from '../project';
+import { DEV_PROJECT, emulatedFunctionUrl, LOOPBACK, PORT } from '../project';
 import { fakeReceiptVerifier } from './receipt-verifier';
 import { createOutboxSms } from './sms-outbox';
 
@@ -25,5 +25,6 @@ export const devServer: Server = {
   push: createInboxPush(db),
   receipts: fakeReceiptVerifier,
   hashKey: () => 'a key for the emulators only',
+  authOrigins: [`http://${LOOPBACK}:${PORT.auth}`],
   functionUrl: emulatedFunctionUrl,
 };

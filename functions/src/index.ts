@@ -21,6 +21,7 @@ const server: Server = {
   push: createInboxPush(db),
   receipts: refuseEveryReceipt,
   hashKey: () => setting('HASH_KEY'),
+  authOrigins: ['https://identitytoolkit.googleapis.com', 'https://securetoken.googleapis.com'],
   functionUrl: (name) =>
     `https://${SERVER_REGION}-${setting('GCLOUD_PROJECT')}.cloudfunctions.net/${name}`,
 };

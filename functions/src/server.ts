@@ -14,6 +14,8 @@ export type Server = {
   receipts: ReceiptVerifier;
   /** The secret under every keyed hash. It is a function, as secrets can be read only while a request runs. */
   hashKey: () => string;
+  /** Where a browser reaches Firebase Authentication. */
+  authOrigins: string[];
   /** The public address of one of our HTTP functions. */
   functionUrl: (name: string) => string;
 };
