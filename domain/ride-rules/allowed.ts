@@ -39,6 +39,12 @@ export function whyNotRequest(ride: Ride, seat: Seat | null, now: Instant): Refu
   return ride.status !== 'open' || hasDeparted(ride.departAt, now) ? 'ride_unavailable' : null;
 }
 
+/** An operator can suspend a requester, reject their selfie or correct their gender while the request waits. */
+export function mayStillJoin(ride: Ride, joiner: User): boolean {
+  if (ride.womenOnly && !mayRideWomenOnly(joiner)) return false;
+  return joiner.standing === 'active' && joiner.verification === 'verified';
+}
+
 export function earliestStart(ride: Ride): Instant {
   return ride.departAt - EARLY_START_MS;
 }

@@ -17,15 +17,13 @@ const ACCOUNTS_A_SWEEP = 5;
 /** Returns false while there may be more rides to do. */
 async function anonymiseRides(server: Server, user: User, now: Instant): Promise<boolean> {
   const rides = await server.db.collection(paths.rideSummaries(user.id)).limit(RIDES_A_PASS).get();
-  await Promise.all(
-    rides.docs.map((summary) =>
-      changeRide({ server, user: null, now }, summary.id, (state, tx) => {
-        // Ride summaries are the list of what is left to do, so each goes only with its ride's change.
-        tx.delete(summary.ref);
-        return anonymise(state, user);
-      }),
-    ),
-  );
+  for (const summary of rides.docs) {
+    await changeRide({ server, user: null, now }, summary.id, (state, tx) => {
+      // Ride summaries are the list of what is left to do, so each goes only with its ride's change.
+      tx.delete(summary.ref);
+      return anonymise(state, user);
+    });
+  }
   return rides.size < RIDES_A_PASS;
 }
 
