@@ -6,15 +6,25 @@ export const METRES_PER_DEGREE_LAT = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export type Bounds = { south: number; north: number; west: number; east: number };
 
+/** In metres. */
+type Displacement = { east: number; north: number };
+
 export function metresPerDegreeLng(lat: number): number {
   return METRES_PER_DEGREE_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
-/** Where `to` lies on a flat map centred on `from`, in metres. */
-export function displacement(from: Point, to: Point): { east: number; north: number } {
+/** Where `to` lies on a flat map centred on `from`. */
+export function displacement(from: Point, to: Point): Displacement {
   return {
     east: (to.lng - from.lng) * metresPerDegreeLng(from.lat),
     north: (to.lat - from.lat) * METRES_PER_DEGREE_LAT,
+  };
+}
+
+export function moved(from: Point, { east, north }: Displacement): Point {
+  return {
+    lat: from.lat + north / METRES_PER_DEGREE_LAT,
+    lng: from.lng + east / metresPerDegreeLng(from.lat),
   };
 }
 

@@ -29,14 +29,14 @@ export function routeStops(pins: Pin[]): Stop[] {
   return pins.map((pin, index) => ({ ...pin, offsetM: routeLengthM(pins.slice(0, index + 1)) }));
 }
 
-function pointOnLine({ from, to }: RouteLine, fraction: number): Point {
+export function pointOnLine({ from, to }: RouteLine, fraction: number): Point {
   return {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lng: from.lng + (to.lng - from.lng) * fraction,
   };
 }
 
-function positionOnLine(line: RouteLine, point: Point): RoutePosition {
+export function positionOnLine(line: RouteLine, point: Point): RoutePosition {
   const start = displacement(point, line.from);
   const end = displacement(point, line.to);
   const east = end.east - start.east;

@@ -4,7 +4,7 @@ import { SUBSCRIBER_DAYS_AHEAD } from '../schedule';
 import { DAY_MS, type Instant } from '../time';
 import type { User } from '../user';
 import { catchableWindow, type Journey, type TimeWindow } from './journey';
-import { coarseSlotsCovering } from './slots';
+import { slotsCovering } from './slots';
 
 export const MAX_ALERTS = 10;
 
@@ -13,8 +13,8 @@ export type Alert = {
   id: string;
   userId: string;
   journey: Journey & { window: TimeWindow };
-  /** The hourly slots that the window touches, so that a ride finds alerts by its own slot. */
-  slots: string[];
+  /** The short slots that the window touches, so that a ride finds alerts by its own slot. */
+  slots: number[];
   expiresAt: Instant;
 };
 
@@ -27,7 +27,7 @@ export function newAlert(id: string, journey: Journey, user: User, now: Instant)
     id,
     userId: user.id,
     journey: { ...journey, window },
-    slots: coarseSlotsCovering(window),
+    slots: slotsCovering(window, 'shortSlot'),
     expiresAt: window.to,
   };
 }

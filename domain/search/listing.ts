@@ -4,7 +4,7 @@ import type { Ride } from '../ride';
 import { cellOf, cellsNear } from './cells';
 import type { Journey, TimeWindow } from './journey';
 import { sectorOf, sectorsAlong } from './sectors';
-import { slotFilter, type Slots, slotsOf } from './slots';
+import { type SlotFilter, slotFilter, type Slots, slotsOf } from './slots';
 
 /** What deciding a match and drawing a result card need to know of an open ride. */
 export type ListedRide = SharedRide &
@@ -21,10 +21,13 @@ export type Listing = Slots & {
 };
 
 /** The equalities that a listing must meet for a journey to have any chance of matching it. */
-export type ListingFilter = ReturnType<typeof slotFilter> & { cells: string[]; sector: string };
+export type ListingFilter = SlotFilter & { cells: string[]; sector: string };
 
+/** A loop, because `Object.fromEntries` is several times slower on hundreds of keys that it has not seen before. */
 function flags(names: string[]): Record<string, true> {
-  return Object.fromEntries(names.map((name) => [name, true]));
+  const map: Record<string, true> = {};
+  for (const name of names) map[name] = true;
+  return map;
 }
 
 export function seatsLeft(ride: Ride): number {

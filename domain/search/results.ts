@@ -18,13 +18,16 @@ export type SearchResult = ShareQuote &
     walkM: number;
   };
 
+type Company = Pick<ListedRide, 'memberIds' | 'womenOnly'>;
+
+/** Whether the ride could take this person as a new joiner, blocks aside. */
+export function isOpenTo(ride: Company, user: User): boolean {
+  return !ride.memberIds.includes(user.id) && (!ride.womenOnly || mayRideWomenOnly(user));
+}
+
 /** Whether the ride may be put before this person at all. */
-export function isVisibleTo(
-  ride: Pick<ListedRide, 'memberIds' | 'womenOnly'>,
-  { user, blockedIds }: Searcher,
-): boolean {
-  if (ride.womenOnly && !mayRideWomenOnly(user)) return false;
-  return !ride.memberIds.includes(user.id) && !hasBlockedMember(ride, blockedIds);
+export function isVisibleTo(ride: Company, { user, blockedIds }: Searcher): boolean {
+  return isOpenTo(ride, user) && !hasBlockedMember(ride, blockedIds);
 }
 
 /** The one place that decides whether a ride suits a journey, for searches and alerts alike. */

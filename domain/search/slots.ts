@@ -1,35 +1,41 @@
 import { type Instant, MINUTE_MS } from '../time';
 import type { TimeWindow } from './journey';
 
-const FINE_SLOT_MINUTES = 5;
-const COARSE_SLOT_MINUTES = 60;
+/** Time is cut into numbered slots three times over, each four times as long as the last. */
+const SLOT_MINUTES = { shortSlot: 5, mediumSlot: 20, longSlot: 80 };
 
-/** Firestore allows 100 filters once `in` is multiplied out, and a search has four for each slot. */
-const MAX_SLOTS = 25;
+/**
+ * Firestore allows 100 filters and orders once `in` is multiplied out. A search has four filters
+ * for each slot, and this leaves room for the order by document id that Firestore adds to each.
+ */
+const MAX_SLOTS = 19;
 
-function slotsCovering({ from, to }: TimeWindow, minutes: number): string[] {
-  const first = Math.floor(from / (minutes * MINUTE_MS));
-  const last = Math.floor(to / (minutes * MINUTE_MS));
-  return Array.from({ length: last - first + 1 }, (_, index) => `${minutes}m${first + index}`);
+type SlotField = keyof typeof SLOT_MINUTES;
+export type Slots = Record<SlotField, number>;
+export type SlotFilter = { field: SlotField; slots: number[] };
+
+function slotAt(at: Instant, field: SlotField): number {
+  return Math.floor(at / (SLOT_MINUTES[field] * MINUTE_MS));
 }
 
-export type Slots = { fineSlot: string; coarseSlot: string };
-
 export function slotsOf(at: Instant): Slots {
-  const moment = { from: at, to: at };
   return {
-    fineSlot: slotsCovering(moment, FINE_SLOT_MINUTES)[0],
-    coarseSlot: coarseSlotsCovering(moment)[0],
+    shortSlot: slotAt(at, 'shortSlot'),
+    mediumSlot: slotAt(at, 'mediumSlot'),
+    longSlot: slotAt(at, 'longSlot'),
   };
 }
 
-export function coarseSlotsCovering(window: TimeWindow): string[] {
-  return slotsCovering(window, COARSE_SLOT_MINUTES);
+export function slotsCovering({ from, to }: TimeWindow, field: SlotField): number[] {
+  const first = slotAt(from, field);
+  return Array.from({ length: slotAt(to, field) - first + 1 }, (_, index) => first + index);
 }
 
-/** Five-minute slots for a window of up to two hours, and hourly ones beyond. */
-export function slotFilter(window: TimeWindow): { field: keyof Slots; slots: string[] } {
-  const fine = slotsCovering(window, FINE_SLOT_MINUTES);
-  if (fine.length <= MAX_SLOTS) return { field: 'fineSlot', slots: fine };
-  return { field: 'coarseSlot', slots: coarseSlotsCovering(window) };
+/** The shortest slots that cover the window in one query. Long ones cover the longest window allowed. */
+export function slotFilter(window: TimeWindow): SlotFilter {
+  for (const field of ['shortSlot', 'mediumSlot'] as const) {
+    const slots = slotsCovering(window, field);
+    if (slots.length <= MAX_SLOTS) return { field, slots };
+  }
+  return { field: 'longSlot', slots: slotsCovering(window, 'longSlot') };
 }

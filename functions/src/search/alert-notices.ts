@@ -5,7 +5,7 @@ import type { Ride, RideState } from '@/domain/ride';
 import { findSeat } from '@/domain/ride-rules/seats';
 import { MATCH_RADIUS_M } from '@/domain/route-match';
 import type { Alert } from '@/domain/search/alert';
-import { isVisibleTo, matchJourney } from '@/domain/search/results';
+import { isOpenTo, matchJourney } from '@/domain/search/results';
 import { slotsOf } from '@/domain/search/slots';
 import type { Instant } from '@/domain/time';
 import type { Query } from 'firebase-admin/firestore';
@@ -15,12 +15,12 @@ import { listOf } from '../snapshots';
 import { loadBlockedIds } from '../users/blocks';
 import { loadUsers } from '../users/load-users';
 
-/** Alerts for the ride's hour whose two ends both lie in the box around its route. */
+/** Alerts for the ride's time whose two ends both lie in the box around its route. */
 function alertsNear({ db }: Server, ride: Ride): Query {
   const box = boundsAround(ride.stops, MATCH_RADIUS_M);
   let query = db
     .collection(paths.alerts)
-    .where('slots', 'array-contains', slotsOf(ride.departAt).coarseSlot);
+    .where('slots', 'array-contains', slotsOf(ride.departAt).shortSlot);
   for (const end of ['journey.pickup', 'journey.drop']) {
     query = query
       .where(`${end}.lat`, '>=', box.south)
@@ -52,7 +52,7 @@ export async function alertNotices(
 
   return [...alertOf].flatMap(([userId, { journey }]) => {
     const user = users.get(userId);
-    if (!user || blockedIds.includes(userId) || !isVisibleTo(ride, { user, blockedIds: [] })) {
+    if (user?.standing !== 'active' || blockedIds.includes(userId) || !isOpenTo(ride, user)) {
       return [];
     }
     const stretch = { pickup: journey.pickup, drop: journey.drop };
