@@ -41,3 +41,8 @@ export function vehicleFix(ride: Ride, pings: Ping[]): Fix | null {
   if (!newestAboard) return hostPing;
   return hostPing && !isStale(hostPing, newestAboard.at) ? hostPing : newestAboard;
 }
+
+export function hasFinishedRiding(ride: Ride, userId: string): boolean {
+  if (ride.hostId === userId) return ride.status === 'completed';
+  return ride.joiners.some(({ riderId, status }) => riderId === userId && status === 'dropped');
+}

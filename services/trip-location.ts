@@ -33,13 +33,16 @@ export async function findFix(): Promise<Fix | null> {
   return location && toFix(location);
 }
 
-export type LocationPermission = `${Location.PermissionStatus}`;
+export type LocationPermission = 'granted' | 'undetermined' | 'denied';
 
+/** An approximate location can be kilometres out, which would mislead the family and misprice a share. */
 export async function readLocationPermission(): Promise<LocationPermission> {
-  return (await Location.getForegroundPermissionsAsync()).status;
+  const { granted, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'denied' : 'granted';
 }
 
 /** "While using the app" is enough on both systems, as tracking always starts with the app in front. */
-export async function askLocationPermission(): Promise<LocationPermission> {
-  return (await Location.requestForegroundPermissionsAsync()).status;
+export async function askLocationPermission(): Promise<void> {
+  await Location.requestForegroundPermissionsAsync();
 }

@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { COLOR } from '@/constants/palette';
 import { SOS_HOLD_MS } from '@/domain/sos';
 import { useHold } from '@/hooks/use-hold';
-import { useRaiseSos } from '@/hooks/use-sos';
+import { useRaiseSos, useSos } from '@/hooks/use-sos';
 
 import { HoldRing, RING_SIZE } from './hold-ring';
 
@@ -25,16 +25,20 @@ type Props = {
 export function SosButton({ rideId, large }: Props): ReactNode {
   const { t } = useTranslation();
   const raise = useRaiseSos(rideId);
+  const { sos } = useSos(rideId);
+  const isOpen = sos !== null && !sos.isSafe;
+  const label = isOpen ? t('sos.open') : t('sos.hold');
+  const show = (): void => router.navigate(`/ride/${rideId}/sos`);
 
   function send(): void {
     raise();
-    router.navigate(`/ride/${rideId}/sos`);
+    show();
   }
 
   const { state, ...press } = useHold(SOS_HOLD_MS, send);
   const words = (
     <Text type={large ? 'button' : 'label'} aria-live="polite" style={styles.words}>
-      {state === 'idle' ? t('sos.hold') : t('sos.keepHolding')}
+      {state === 'idle' ? label : t('sos.keepHolding')}
     </Text>
   );
 
@@ -43,9 +47,10 @@ export function SosButton({ rideId, large }: Props): ReactNode {
       {!large && state !== 'idle' && <View style={styles.hint}>{words}</View>}
       <Pressable
         role="button"
-        aria-label={t('sos.hold')}
+        aria-label={label}
         accessibilityActions={[{ name: 'sendSos', label: t('sos.send') }]}
         onAccessibilityAction={send}
+        onPress={isOpen ? show : undefined}
         cancelable={false}
         pressRetentionOffset={SLIDE_ALLOWED}
         style={large ? styles.bar : styles.disc}

@@ -5,12 +5,13 @@ export const sos: typeof en.sos = {
   send: 'SOS পাঠান',
   hold: 'SOS পাঠাতে ২ সেকেন্ড চেপে ধরুন',
   keepHolding: 'বৃত্ত পূর্ণ হওয়া পর্যন্ত চেপে ধরে রাখুন',
+  open: 'আপনার SOS চালু আছে। দেখতে চাপুন',
   call: '৯৯৯-এ কল করুন',
   textFromPhone: 'আমার ফোন থেকে এসএমএস দিন',
   stage: {
     ready: {
       title: 'বিপদে পড়েছেন?',
-      hint: 'SOS আপনার জরুরি কন্টাক্টদের এসএমএসে আপনার লোকেশন পাঠায়। রাইডের কেউ জানবেন না।',
+      hint: 'SOS বাটন ২ সেকেন্ড চেপে ধরলে জরুরি কন্টাক্টদের কাছে এসএমএসে আপনার লোকেশন যাবে। রাইডের কেউ জানবেন না।',
     },
     sending: {
       title: 'আপনার SOS যাচ্ছে…',
@@ -64,7 +65,6 @@ export const safetySms: typeof en.safetySms = {
 
 export const trip: typeof en.trip = {
   nextStop: 'পরের স্টপ',
-  away: '{{distance}} দূরে',
   near: '{{place}}-এর কাছে',
   farFrom: '{{place}} থেকে {{distance}} দূরে',
   justNow: 'এইমাত্র আপডেট হয়েছে',
@@ -73,11 +73,11 @@ export const trip: typeof en.trip = {
   noPosition: 'এখনো লোকেশন আসেনি',
   host: 'হোস্ট',
   vehicle: 'গাড়ি',
-  where: 'লোকেশন',
 };
 
 export const liveTrip: typeof en.liveTrip = {
   title: 'লাইভ ট্রিপ',
+  details: 'রাইডের বিস্তারিত',
   dropped: 'আমি নেমে গেছি',
   dropTitle: 'আপনি কি নেমে গেছেন?',
   dropMessage: 'আপনার লোকেশন শেয়ার বন্ধ হবে। আগে নেমে গেলে আপনার ভাগ কমে যাবে।',
@@ -87,7 +87,7 @@ export const liveTrip: typeof en.liveTrip = {
   disclosure:
     'রাইড চলার সময় পথমিল প্রতি ১৫ সেকেন্ডে আপনার লোকেশন পাঠায়, অ্যাপ বন্ধ থাকলেও। রাইডের যাত্রীরা আর যাঁকে ট্রিপের লিংক দেবেন তিনি তা দেখবেন। কেউ আগে নামলে এটা দিয়েই ভাগ হিসাব হয়। আপনি নামলেই পাঠানো বন্ধ।',
   agree: 'লোকেশনের অনুমতি দিন',
-  deniedTitle: 'লাইভ ট্রিপে লোকেশন লাগবে',
+  deniedTitle: 'লাইভ ট্রিপে সঠিক লোকেশন লাগবে',
   deniedReason:
     'এটা ছাড়া পরিবার ট্রিপ দেখতে পাবে না, SOS-এও আপনার লোকেশন যাবে না। তবে SOS পাঠানো যাবে।',
   serviceTitle: 'পথমিল লাইভ ট্রিপ',

@@ -3,12 +3,13 @@ export const sos = {
   send: 'Send SOS',
   hold: 'Hold 2 seconds for SOS',
   keepHolding: 'Keep holding until the ring fills',
+  open: 'Your SOS is on. Tap to open it',
   call: 'Call 999',
   textFromPhone: 'Text them from my phone',
   stage: {
     ready: {
       title: 'In danger?',
-      hint: 'SOS texts your location to your emergency contacts. Nobody on the ride is told.',
+      hint: 'Hold the SOS button for 2 seconds to text your location to your emergency contacts. Nobody on the ride is told.',
     },
     sending: {
       title: 'Sending your SOS…',
@@ -62,7 +63,6 @@ export const safetySms = {
 
 export const trip = {
   nextStop: 'Next stop',
-  away: '{{distance}} away',
   near: 'Near {{place}}',
   farFrom: '{{distance}} from {{place}}',
   justNow: 'Updated just now',
@@ -71,11 +71,11 @@ export const trip = {
   noPosition: 'No location yet',
   host: 'Host',
   vehicle: 'Vehicle',
-  where: 'Location',
 };
 
 export const liveTrip = {
   title: 'Live trip',
+  details: 'Ride details',
   dropped: 'I’ve been dropped',
   dropTitle: 'Have you got off?',
   dropMessage: 'Your location stops being shared. If you got off early, your share goes down.',
@@ -86,7 +86,7 @@ export const liveTrip = {
   disclosure:
     'While you ride, Pothmil sends your location every 15 seconds, even when the app is closed or not in use. It is shown to the people riding with you and to anyone you send your trip link, and it sets the share of anyone who gets off early. It stops when you get off.',
   agree: 'Allow location',
-  deniedTitle: 'Live trip needs your location',
+  deniedTitle: 'Live trip needs your precise location',
   deniedReason:
     'Without it, your family can’t follow the trip and an SOS can’t say where you are. SOS still works.',
   serviceTitle: 'Pothmil live trip',
