@@ -1,5 +1,9 @@
+import { existsSync } from 'node:fs';
+
 import { buildSync } from 'esbuild';
 
-import { PRODUCTION_ENTRIES, serverBuilds } from './server-builds';
+import { productionBuilds } from './server-builds';
 
-for (const build of serverBuilds(PRODUCTION_ENTRIES)) buildSync({ ...build, logLevel: 'info' });
+if (existsSync('.env')) process.loadEnvFile('.env');
+
+for (const build of productionBuilds(process.env)) buildSync({ ...build, logLevel: 'info' });

@@ -6,10 +6,14 @@ import { parseEnv } from 'node:util';
 
 import { buildSync } from 'esbuild';
 
-import { PRODUCTION_ENTRIES, serverBuilds } from './server-builds';
+import { productionBuilds } from './server-builds';
 
 const UNSHIPPED = /^\/?(dev|test|bench)\/|^(?!.*node_modules\/).*__tests__\//;
+const CONSOLE_ONLY = /^\/(admin|constants\/translations\/console)\//;
 const MAX_BYTECODE_MB = 7.5;
+
+// These builds are inspected and never installed, so the example settings serve.
+const settings = { ...parseEnv(readFileSync('.env.example', 'utf8')), ...process.env };
 
 function requireOnlyShipped(name: string, sources: string[]): void {
   const strays = sources.filter((source) => UNSHIPPED.test(source));
@@ -22,21 +26,23 @@ function checkApp(platform: string): void {
   const { sources } = JSON.parse(readFileSync(join(folder, `${name}.map`), 'utf8'));
   if (!sources.includes('/index.tsx')) throw new Error(`${name} lacks the production entry`);
   requireOnlyShipped(`The ${platform} bundle`, sources);
+  if (sources.some((source: string) => CONSOLE_ONLY.test(source))) {
+    throw new Error(`The ${platform} bundle must not hold the operators' console`);
+  }
 
   const sizeMb = statSync(join(folder, name)).size / 1e6;
   console.log(`${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode`);
   if (sizeMb >= MAX_BYTECODE_MB) throw new Error(`The limit is ${MAX_BYTECODE_MB} MB`);
 }
 
-for (const build of serverBuilds(PRODUCTION_ENTRIES)) {
-  const { metafile } = buildSync({ ...build, metafile: true });
+for (const build of productionBuilds(settings)) {
+  const { metafile } = buildSync({ ...build, metafile: true, write: false });
   requireOnlyShipped('The server', Object.keys(metafile.inputs));
 }
 
-// This export is inspected and never installed, so the example settings serve.
 execSync('npx expo export --platform android --platform ios --source-maps', {
   stdio: 'inherit',
-  env: { ...parseEnv(readFileSync('.env.example', 'utf8')), ...process.env },
+  env: settings,
 });
 checkApp('android');
 checkApp('ios');
