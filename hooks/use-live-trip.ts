@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { DROP_SEAT } from '@/domain/calls/seats';
+import type { END_RIDE } from '@/domain/calls/rides';
+import type { DROP_SEAT } from '@/domain/calls/seats';
 import type { Ping } from '@/domain/ping';
 import { SECOND_MS } from '@/domain/time';
 import { callServer } from '@/services/call-server';
@@ -19,21 +20,14 @@ export function usePings(rideId: string): Ping[] {
   return useLive(pingsSource(rideId)).data ?? [];
 }
 
-/** The latest ping decides where a leg ends, so one is sent just before. It never fails, as getting off needs none. */
-export function useFreshPing(rideId: string): () => Promise<void> {
+/** The latest ping decides where a leg ends, so one is sent just before. Getting off does not depend on it. */
+export function useGetOff(call: typeof DROP_SEAT | typeof END_RIDE): Mutation<string> {
   const { id } = useUser();
   const { status } = useLocationAccess();
-  return async () => {
-    if (status === 'granted') await within(FRESH_PING_WAIT_MS, sendFreshPing(rideId, id));
-  };
-}
-
-export function useDropSeat(rideId: string): Mutation {
-  const ping = useFreshPing(rideId);
   return useMutation({
-    mutationFn: async () => {
-      await ping();
-      await callServer(DROP_SEAT, { rideId });
+    mutationFn: async (rideId: string) => {
+      if (status === 'granted') await within(FRESH_PING_WAIT_MS, sendFreshPing(rideId, id));
+      await callServer(call, { rideId });
     },
   });
 }

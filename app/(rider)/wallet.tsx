@@ -22,7 +22,7 @@ export default function WalletScreen(): ReactNode {
   const saveProfile = useSaveProfile();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(walletSchema),
-    defaultValues: user.wallet ?? { provider: 'bkash', number: '' },
+    defaultValues: user.wallet ?? { provider: WALLET_PROVIDERS[0], number: '' },
   });
   const save = (wallet: Wallet | null): void =>
     saveProfile.mutate({ wallet }, { onSuccess: goBack });

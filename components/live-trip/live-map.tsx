@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { UnmarkedSeats } from '@/components/ride/unmarked-seats';
 import { Avatar } from '@/components/ui/avatar';
 import { Column, Row } from '@/components/ui/boxes';
 import { Header, type HeaderProps } from '@/components/ui/header';
@@ -16,8 +17,6 @@ import { formatName } from '@/utils/format';
 
 import { TripActions } from './trip-actions';
 import { TripPosition } from './trip-position';
-
-import { UnmarkedSeats } from '@/components/ride/unmarked-seats';
 
 function HostLine({ ride }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();

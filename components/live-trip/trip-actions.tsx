@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { EndRideButton } from '@/components/ride/end-ride-button';
 import { SosButton } from '@/components/safety/sos-button';
 import { SideBySide } from '@/components/ui/boxes';
 import type { Ride } from '@/domain/ride';
@@ -7,8 +8,6 @@ import { useUser } from '@/hooks/use-profile';
 
 import { DropButton } from './drop-button';
 import { ShareTripButton } from './share-trip';
-
-import { EndRideButton } from '@/components/ride/end-ride-button';
 
 /** None of these needs the phone's location. */
 export function TripActions({ ride }: { ride: Ride }): ReactNode {

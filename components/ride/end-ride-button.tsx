@@ -5,7 +5,7 @@ import { ConfirmButton } from '@/components/ui/confirm-button';
 import { END_RIDE } from '@/domain/calls/rides';
 import type { Ride } from '@/domain/ride';
 import { isUnmarked } from '@/domain/ride-rules/allowed';
-import { useCall } from '@/hooks/use-call';
+import { useGetOff } from '@/hooks/use-live-trip';
 
 import { UnmarkedSeats } from './unmarked-seats';
 
@@ -22,8 +22,8 @@ export function EndRideButton({ ride, onDone }: { ride: Ride; onDone?: () => voi
         message: hasUnmarked ? t('hosting.endUnmarked') : t('hosting.endMessage'),
         confirmLabel: t('hosting.endConfirm'),
       }}
-      action={useCall(END_RIDE)}
-      input={{ rideId: ride.id }}
+      action={useGetOff(END_RIDE)}
+      input={ride.id}
       onDone={onDone}
     >
       <UnmarkedSeats ride={ride} />

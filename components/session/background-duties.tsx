@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useContacts } from '@/hooks/use-contacts';
 import { useEntitlementSync } from '@/hooks/use-entitlement-sync';
 import { useNoticeDelivery } from '@/hooks/use-notice-delivery';
-import { useRideQueueSender } from '@/hooks/use-ride-queue';
-import { useSavedPlaces } from '@/hooks/use-saved-places';
 import { useProfileLocale } from '@/hooks/use-profile-locale';
 import { useRidesAhead } from '@/hooks/use-ride';
+import { useRideQueueSender } from '@/hooks/use-ride-queue';
 import { useSafetyDuties } from '@/hooks/use-safety-duties';
+import { useSavedPlaces } from '@/hooks/use-saved-places';
 
 /** The work that goes on behind every screen while someone is signed in. */
 export function BackgroundDuties(): ReactNode {

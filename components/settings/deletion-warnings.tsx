@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { hasSubscription } from '@/domain/user';
+import { useBalance } from '@/hooks/use-balance';
 import { useNow } from '@/hooks/use-now';
 import { useUser } from '@/hooks/use-profile';
 
@@ -10,9 +11,16 @@ import { useUser } from '@/hooks/use-profile';
 export function DeletionWarnings(): ReactNode {
   const { t } = useTranslation();
   const isSubscribed = hasSubscription(useUser(), useNow());
+  const { owes = 0, owed = 0 } = useBalance().data ?? {};
 
   return (
     <>
+      {owes > 0 && (
+        <Banner tone="waiting" icon="cash" message={t('deleteAccount.owes', { amount: owes })} />
+      )}
+      {owed > 0 && (
+        <Banner tone="waiting" icon="cash" message={t('deleteAccount.owed', { amount: owed })} />
+      )}
       {isSubscribed && (
         <Banner tone="waiting" icon="sparkles" message={t('deleteAccount.subscribed')} />
       )}

@@ -11,7 +11,7 @@ type Props<Input> = Omit<ComponentProps<typeof Button>, 'onPress'> & {
     'title' | 'message' | 'confirmLabel' | 'destructive'
   >;
   action: Mutation<Input>;
-  input: Input;
+  input: NoInfer<Input>;
   onDone?: () => void;
   /** Shown in the sheet, under the question. */
   children?: ReactNode;

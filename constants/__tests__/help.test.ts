@@ -5,7 +5,13 @@ import { formatNumber } from '@/domain/locale';
 import { PING_INTERVAL_MS } from '@/domain/ping';
 import { MAX_SEATS, MAX_VIA_STOPS, USUAL_SEATS } from '@/domain/ride-offer';
 import { MATCH_RADIUS_M } from '@/domain/route-match';
-import { AFTER_RIDE_MS, DAYS_AHEAD, REMINDER_LEAD_MS, STALE_RIDE_MS, SUBSCRIBER_DAYS_AHEAD } from '@/domain/schedule';
+import {
+  AFTER_RIDE_MS,
+  DAYS_AHEAD,
+  REMINDER_LEAD_MS,
+  STALE_RIDE_MS,
+  SUBSCRIBER_DAYS_AHEAD,
+} from '@/domain/schedule';
 import { MAX_ALERTS } from '@/domain/search/alert';
 import { SOS_HOLD_MS } from '@/domain/sos';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';

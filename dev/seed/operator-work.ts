@@ -8,12 +8,12 @@ import { HOUR_MS } from '@/domain/time';
 import type { User } from '@/domain/user';
 import sharp from 'sharp';
 
+import { callAs } from './call-as';
 import type { Cast } from './logins';
 import { pinAt } from './places';
 import { createRider } from './riders';
 import { postRide, setOff, takeSeat } from './rides';
 import { raiseSos } from './safety';
-import { callAs } from './call-as';
 import { db } from '../functions/dev-server';
 
 /** A silhouette against a bright window. It is nobody. */

@@ -22,12 +22,17 @@ describe('what people type', () => {
     expect(parsePhone(typed)).toBeNull();
   });
 
-  test.each(['০১২৩৪৫', ' 012 345 ', '012-৩৪৫', '012345 is your Pothmil code.'])('"%s" holds the code 012345', (typed) => {
-    expect(digitsOfCode(typed)).toBe('012345');
-  });
+  test.each(['০১২৩৪৫', ' 012 345 ', '012-৩৪৫', '012345 is your Pothmil code.'])(
+    '"%s" holds the code 012345',
+    (typed) => {
+      expect(digitsOfCode(typed)).toBe('012345');
+    },
+  );
 
   test('a name becomes one trimmed line', () => {
-    expect(parseOrRefuse(nameFormSchema, { name: ' Rumi\n Akter ' })).toEqual({ name: 'Rumi Akter' });
+    expect(parseOrRefuse(nameFormSchema, { name: ' Rumi\n Akter ' })).toEqual({
+      name: 'Rumi Akter',
+    });
   });
 
   test.each([' R ', '😀', 'R'.repeat(41)])('the name "%s" is refused', (name) => {
@@ -67,7 +72,10 @@ describe('contacts', () => {
   });
 
   test('trusting one contact stops trusting the other', () => {
-    expect(contactChanges('rumi', [ammu], { ...apu, isTrusted: true })).toContainEqual({ ...ammu, isTrusted: false });
+    expect(contactChanges('rumi', [ammu], { ...apu, isTrusted: true })).toContainEqual({
+      ...ammu,
+      isTrusted: false,
+    });
   });
 
   test('a repeated add makes no second contact', () => {

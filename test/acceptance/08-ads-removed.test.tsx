@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { devServer } from '@/dev/functions/dev-server';
 import { createRider } from '@/dev/seed/riders';
 import { loadUser } from '@/functions/src/users/load-users';
 import { expectText, tap } from '@/test/support/gestures';
 import { openApp } from '@/test/support/phone';
-import { screen } from '@testing-library/react-native';
 
 test('completing the purchase makes a subscriber, and the banner leaves Home', async () => {
   const rider = await createRider();

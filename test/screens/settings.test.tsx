@@ -7,10 +7,11 @@ import { CONTACT_IDS } from '@/domain/contact';
 import { paths } from '@/domain/paths';
 
 import { expectStored, expectText, expectTextToGo, flip, tap, typeInto } from '../support/gestures';
-import { openApp, setNetwork } from '../support/phone';
+import { openApp } from '../support/phone';
 
 const profileOf = (user) => async () => (await db.doc(paths.user(user.id)).get()).data();
-const contactsOf = (user) => async () => (await db.collection(paths.contacts(user.id)).get()).docs.map((doc) => doc.data());
+const contactsOf = (user) => async () =>
+  (await db.collection(paths.contacts(user.id)).get()).docs.map((doc) => doc.data());
 
 describe('Settings', () => {
   test('shows the rating, and what the badge means', async () => {
@@ -50,7 +51,9 @@ describe('Settings', () => {
     await tap('Notifications');
     await flip('Reminders', false);
 
-    await expectStored(profileOf(user), { notifications: { rides: true, reminders: false, account: true } });
+    await expectStored(profileOf(user), {
+      notifications: { rides: true, reminders: false, account: true },
+    });
   });
 
   test('moves a switch back when it could not be saved', async () => {

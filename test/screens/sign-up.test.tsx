@@ -194,7 +194,10 @@ describe('a half-finished sign-up', () => {
   });
 
   test('is skipped by a suspended number, which could not finish it', async () => {
-    await openApp(await createAccount({ name: '', selfieUrl: null, standing: 'suspended' }), '/settings');
+    await openApp(
+      await createAccount({ name: '', selfieUrl: null, standing: 'suspended' }),
+      '/settings',
+    );
 
     await expectText('Delete account');
   });

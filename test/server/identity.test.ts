@@ -15,7 +15,8 @@ const CLEAR_FACE = { score: 1, relativeBox: { width: 0.5 } };
 const newcomer = () => createAccount({ verification: 'pending', selfieUrl: null });
 const profileOf = async (user) => (await db.doc(paths.user(user.id)).get()).data();
 const selfieOf = async (user) => (await db.doc(paths.selfie(user.id)).get()).data();
-const upload = async (user, photo) => callAs(user, UPLOAD_SELFIE, { jpegBase64: await asJpegBase64(photo) });
+const upload = async (user, photo) =>
+  callAs(user, UPLOAD_SELFIE, { jpegBase64: await asJpegBase64(photo) });
 
 function replaceNextDetection(detect) {
   const { nets } = jest.requireActual('@vladmandic/face-api/dist/face-api.node-wasm.js');
@@ -28,7 +29,10 @@ describe('the selfie check', () => {
 
     await upload(user, oneFace());
 
-    expect(await profileOf(user)).toMatchObject({ verification: 'verified', selfieUrl: paths.selfie(user.id) });
+    expect(await profileOf(user)).toMatchObject({
+      verification: 'verified',
+      selfieUrl: paths.selfie(user.id),
+    });
     expect(await selfieOf(user)).toMatchObject({ check: 'one_face', awaitsReview: false });
   });
 
@@ -97,7 +101,10 @@ describe('an upload', () => {
   });
 
   test('clears a rejection', async () => {
-    const user = await createAccount({ verification: 'rejected', rejection: { reason: 'unclear', note: '' } });
+    const user = await createAccount({
+      verification: 'rejected',
+      rejection: { reason: 'unclear', note: '' },
+    });
 
     await upload(user, noFace());
 
@@ -116,7 +123,11 @@ describe('an upload', () => {
   test.each([
     ['a PNG', 'selfie_not_jpeg', () => oneFace().resize(100).png().toBuffer()],
     ['nothing', 'selfie_not_jpeg', () => Buffer.alloc(0)],
-    ['part of a JPEG', 'selfie_not_jpeg', async () => (await oneFace().toBuffer()).subarray(0, 4000)],
+    [
+      'part of a JPEG',
+      'selfie_not_jpeg',
+      async () => (await oneFace().toBuffer()).subarray(0, 4000),
+    ],
     ['641 pixels', 'selfie_too_large', () => threeFaces().resize(641).toBuffer()],
     ['over 200 KB', 'selfie_too_large', () => Buffer.alloc(200 * 1024 + 1)],
   ])('of %s is refused as %s', async (_, reason, bytes) => {
@@ -155,6 +166,9 @@ describe('gender', () => {
   test('cannot be changed by its owner', async () => {
     const user = await createAccount({ gender: 'man' });
 
-    await expectRefusal(callAs(user, DECLARE_GENDER, { gender: 'woman' }), 'gender_already_declared');
+    await expectRefusal(
+      callAs(user, DECLARE_GENDER, { gender: 'woman' }),
+      'gender_already_declared',
+    );
   });
 });

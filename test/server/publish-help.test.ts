@@ -1,5 +1,5 @@
-import { db } from '@/dev/functions/dev-server';
 import { HELP_ARTICLES } from '@/constants/help';
+import { db } from '@/dev/functions/dev-server';
 import { paths } from '@/domain/paths';
 import { listOf } from '@/functions/src/snapshots';
 import { publishHelp } from '@/scripts/help-publisher';

@@ -14,8 +14,10 @@ const PHONE = '+8801812345678';
 const START = Date.parse('2027-01-10T02:00Z');
 const minute = (count) => START + count * MINUTE_MS;
 
-const request = (now = START, phone = PHONE) => callAs(null, REQUEST_CODE, { phone, locale: 'bn' }, now);
-const guess = (code, now = START, phone = PHONE) => callAs(null, VERIFY_CODE, { phone, code, locale: 'bn' }, now);
+const request = (now = START, phone = PHONE) =>
+  callAs(null, REQUEST_CODE, { phone, locale: 'bn' }, now);
+const guess = (code, now = START, phone = PHONE) =>
+  callAs(null, VERIFY_CODE, { phone, code, locale: 'bn' }, now);
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 const userIdIn = ({ token }) => JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid;
 const storedIn = async (path) => (await db.collection(path).get()).docs.map((doc) => doc.data());
@@ -50,9 +52,12 @@ describe('signing in', () => {
     },
   );
 
-  test.each(['0181234567', '027111234', ''])('"%s" is refused as no mobile number', async (typed) => {
-    await expectRefusal(request(START, typed), 'phone_invalid');
-  });
+  test.each(['0181234567', '027111234', ''])(
+    '"%s" is refused as no mobile number',
+    async (typed) => {
+      await expectRefusal(request(START, typed), 'phone_invalid');
+    },
+  );
 
   test('known and unknown numbers get the same reply', async () => {
     const known = await createAccount();
@@ -74,7 +79,9 @@ describe('a code', () => {
     const code = await getCode();
 
     const [record] = (await db.collection(paths.signInCodes).get()).docs;
-    expect(record.id + JSON.stringify(record.data())).not.toMatch(new RegExp(`\\b${code}\\b|1812345678`));
+    expect(record.id + JSON.stringify(record.data())).not.toMatch(
+      new RegExp(`\\b${code}\\b|1812345678`),
+    );
   });
 
   test('works once', async () => {
@@ -114,7 +121,9 @@ describe('the lock', () => {
   test('twenty guesses at once count as three', async () => {
     const wrong = otherThan(await getCode());
 
-    const refusals = await Promise.all(Array.from({ length: 20 }, () => guess(wrong).catch((error) => error.reason)));
+    const refusals = await Promise.all(
+      Array.from({ length: 20 }, () => guess(wrong).catch((error) => error.reason)),
+    );
 
     expect(refusals.sort()).toEqual([...Array(18).fill('code_locked'), 'code_wrong', 'code_wrong']);
   });
@@ -143,7 +152,10 @@ describe('limits', () => {
   test('a number gets one code a minute', async () => {
     await request();
 
-    await expect(request(minute(0.75))).rejects.toMatchObject({ reason: 'code_too_soon', facts: { waitMs: 15_000 } });
+    await expect(request(minute(0.75))).rejects.toMatchObject({
+      reason: 'code_too_soon',
+      facts: { waitMs: 15_000 },
+    });
   });
 
   test('a number gets ten codes a day', async () => {

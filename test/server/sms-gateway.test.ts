@@ -25,7 +25,9 @@ const sms = createGatewaySms(() => {
   return { ...settings, smtp: { ...settings.smtp, tls: { rejectUnauthorized: false } } };
 });
 
-const REFUSING = { onRcptTo: ({ address }, session, done) => done(new Error(`No route to ${address}`)) };
+const REFUSING = {
+  onRcptTo: ({ address }, session, done) => done(new Error(`No route to ${address}`)),
+};
 
 let server;
 
@@ -40,7 +42,11 @@ async function startGateway(behaviour = {}) {
     },
     async onData(stream, { envelope }, done) {
       const { text, html } = await simpleParser(stream);
-      heard.mails.push({ to: envelope.rcptTo.map(({ address }) => address), text: text.trim(), html });
+      heard.mails.push({
+        to: envelope.rcptTo.map(({ address }) => address),
+        text: text.trim(),
+        html,
+      });
       done();
     },
     ...behaviour,
@@ -48,7 +54,11 @@ async function startGateway(behaviour = {}) {
   // A sender that hangs up is an error to the server, and here it is what some tests expect.
   server.on('error', () => {});
   await once(server.listen(0, LOOPBACK), 'listening');
-  jest.replaceProperty(process, 'env', { ...process.env, ...SETTINGS, SMTP_PORT: String(server.server.address().port) });
+  jest.replaceProperty(process, 'env', {
+    ...process.env,
+    ...SETTINGS,
+    SMTP_PORT: String(server.server.address().port),
+  });
   return heard;
 }
 
@@ -59,16 +69,23 @@ test('Bangla text reaches the gateway address of the number', async () => {
 
   await sms.send(PHONE, '012345 আপনার পথমিল কোড।');
 
-  expect(mails).toMatchObject([{ to: ['8801812345678@gateway.test'], text: '012345 আপনার পথমিল কোড।' }]);
+  expect(mails).toMatchObject([
+    { to: ['8801812345678@gateway.test'], text: '012345 আপনার পথমিল কোড।' },
+  ]);
 });
 
-test.each(['<b>Rumi</b>', 'Rumi\nBcc: other@gateway.test\n.\n'])('the name %j stays plain text, sent to one address', async (name) => {
-  const { mails } = await startGateway();
+test.each(['<b>Rumi</b>', 'Rumi\nBcc: other@gateway.test\n.\n'])(
+  'the name %j stays plain text, sent to one address',
+  async (name) => {
+    const { mails } = await startGateway();
 
-  await sms.send(PHONE, `${name} needs help`);
+    await sms.send(PHONE, `${name} needs help`);
 
-  expect(mails).toEqual([{ to: ['8801812345678@gateway.test'], text: `${name} needs help`, html: false }]);
-});
+    expect(mails).toEqual([
+      { to: ['8801812345678@gateway.test'], text: `${name} needs help`, html: false },
+    ]);
+  },
+);
 
 test('the password travels encrypted', async () => {
   const { logins } = await startGateway();
@@ -79,7 +96,10 @@ test('the password travels encrypted', async () => {
 });
 
 test('a server with no TLS is not given the password', async () => {
-  const { logins } = await startGateway({ disabledCommands: ['STARTTLS'], allowInsecureAuth: true });
+  const { logins } = await startGateway({
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+  });
 
   await expect(sms.send(PHONE, 'Hello')).rejects.toMatchObject({ code: 'ETLS' });
   expect(logins).toEqual([]);
@@ -88,7 +108,9 @@ test('a server with no TLS is not given the password', async () => {
 test('the production settings refuse a certificate that nobody vouches for', async () => {
   await startGateway();
 
-  await expect(createGatewaySms(readGatewaySettings).send(PHONE, 'Hello')).rejects.toThrow(/certificate/);
+  await expect(createGatewaySms(readGatewaySettings).send(PHONE, 'Hello')).rejects.toThrow(
+    /certificate/,
+  );
 });
 
 test('a refusal counts as failed, and is logged without the number', async () => {

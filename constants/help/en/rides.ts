@@ -43,7 +43,7 @@ You can choose from 1 to 4. A full ride leaves the search results, and comes bac
   },
   womenOnly: {
     title: 'How do women-only rides work?',
-    body: `Only riders who have told us that they are women can offer, find or join one. Tell us in Settings, under **${words.gender.title}**. Then turn on **${words.find.womenOnly}** when you search, or mark your own ride as women-only.
+    body: `Only riders who have told us that they are women can offer, find or join one. Tell us in Settings, under **${words.gender.title}**. Then turn on **${words.plan.womenOnly}** when you search, or mark your own ride as women-only.
 
 Gender is self-declared: we don’t check it against any ID. You set it once, and only an operator can change it. The driver of a hired vehicle may be a man.`,
   },

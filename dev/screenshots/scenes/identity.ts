@@ -99,8 +99,16 @@ export const identityScenes: Scene[] = [
   }),
   { ...visit('settings-tab', { path: '/settings', sees: 'verification.meaning' }), isLong: true },
   visit('settings-name', { path: '/settings', taps: 'settings.name', sees: 'signUp.nameReason' }),
-  visit('settings-language', { path: '/settings', taps: 'settings.language', sees: 'welcome.carryOn' }),
-  visit('settings-notifications', { path: '/settings', taps: 'settings.notifications', sees: 'settings.notificationsHint' }),
+  visit('settings-language', {
+    path: '/settings',
+    taps: 'settings.language',
+    sees: 'welcome.carryOn',
+  }),
+  visit('settings-notifications', {
+    path: '/settings',
+    taps: 'settings.notifications',
+    sees: 'settings.notificationsHint',
+  }),
   {
     name: 'settings-contacts',
     as: 'nusrat',
@@ -110,9 +118,21 @@ export const identityScenes: Scene[] = [
       await see('contacts.about');
     },
   },
-  visit('settings-add-contact', { path: '/contacts', taps: 'contacts.add', sees: 'contacts.trustedHint' }),
-  visit('settings-gender', { path: '/gender', profile: { gender: null }, taps: 'gender.names.woman', sees: 'gender.once' }),
-  visit('settings-privacy', { path: '/legal/privacy', sees: 'legal.privacy.sections.kept.heading' }),
+  visit('settings-add-contact', {
+    path: '/contacts',
+    taps: 'contacts.add',
+    sees: 'contacts.trustedHint',
+  }),
+  visit('settings-gender', {
+    path: '/gender',
+    profile: { gender: null },
+    taps: 'gender.names.woman',
+    sees: 'gender.once',
+  }),
+  visit('settings-privacy', {
+    path: '/legal/privacy',
+    sees: 'legal.privacy.sections.kept.heading',
+  }),
   {
     name: 'settings-delete-account',
     as: 'nusrat',

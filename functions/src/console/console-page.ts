@@ -20,7 +20,10 @@ const FILES = [
 ];
 
 function securityHeaders(server: Server): Record<string, string> {
-  const origins = [new URL(server.functionUrl(NAME)).origin, ...(server.authOrigins ?? ['http://127.0.0.1:9099'])];
+  const origins = [
+    new URL(server.functionUrl(NAME)).origin,
+    ...(server.authOrigins ?? ['http://127.0.0.1:9099']),
+  ];
   const policy = [
     "default-src 'none'",
     "script-src 'self'",
