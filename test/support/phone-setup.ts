@@ -16,6 +16,9 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
+// Reanimated's stock mock leaves this hook out.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
+
 // `require.context` is Metro's. Expo Router's own stand-in reads the same folder.
 jest.mock('@/routes', () => ({
   routes: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
