@@ -12,16 +12,24 @@ const SIDES = ['owes', 'owed'] as const;
 export function BalanceCard(): ReactNode {
   const { t } = useTranslation();
   const balance = useBalance().data;
+  const amountOf = (side: (typeof SIDES)[number]): string =>
+    balance ? formatTaka(t, balance[side]) : '–';
 
   return (
     <HeroCard>
       <SideBySide>
         {SIDES.map((side) => (
-          <Column key={side} gap="none" accessible role="summary">
+          <Column
+            key={side}
+            gap="none"
+            accessible
+            role="summary"
+            aria-label={`${t(`history.${side}`)}: ${amountOf(side)}`}
+          >
             <Text type="label" tone="accent">
               {t(`history.${side}`)}
             </Text>
-            <Text type="narrowQuestion">{balance ? formatTaka(t, balance[side]) : '–'}</Text>
+            <Text type="narrowQuestion">{amountOf(side)}</Text>
           </Column>
         ))}
       </SideBySide>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
 import { wasRidden } from '@/domain/commute';
-import { AFTER_RIDE_MS } from '@/domain/schedule';
+import { isTripOver } from '@/domain/trip-share';
 import { useRecentRides } from '@/hooks/use-history';
 import { useNow } from '@/hooks/use-now';
 import { useRidesAhead } from '@/hooks/use-ride';
@@ -14,9 +14,10 @@ export function TripStrip(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const underWay = useRidesAhead().data?.find((ride) => ride.phase === 'travelling');
-  const justLeft = useRecentRides().find(
-    (ride) => wasRidden(ride) && now - (ride.endedAt ?? now) <= AFTER_RIDE_MS,
-  );
+  // A joiner whom the host marks as a no-show may be in the vehicle all the same.
+  const justLeft = useRecentRides()
+    .filter((ride) => wasRidden(ride) || ride.seatStatus === 'no_show')
+    .find((ride) => !isTripOver(ride, now));
 
   if (underWay) {
     return (

@@ -1,6 +1,7 @@
 // `npm run screenshots [-- name …]`: draws each scene whose name holds one of the names, or all of them.
 import { type Locale, LOCALES } from '@/domain/locale';
 import { wordsIn } from '@/functions/src/words';
+import type { Href } from 'expo-router';
 import type { Browser, Page } from 'playwright-core';
 
 import { launchChromium } from '../chromium';
@@ -32,6 +33,12 @@ function reportConnection(isOnline: boolean): void {
   (navigator as { connection?: EventTarget }).connection?.dispatchEvent(new Event('change'));
 }
 
+function toUrl(href: Href): string {
+  if (typeof href === 'string') return href;
+  const { id, ...query } = href.params as Record<string, string>;
+  return `${href.pathname.replace('[id]', id)}?${new URLSearchParams(query)}`;
+}
+
 async function setStage(page: Page, scene: Scene, locale: Locale): Promise<Stage> {
   await clearFirestore();
   const cast = await createTestLogins(locale);
@@ -46,7 +53,7 @@ async function setStage(page: Page, scene: Scene, locale: Locale): Promise<Stage
       await page.context().setOffline(true);
       await page.evaluate(reportConnection, false);
     },
-    open: async (path) => void (await page.goto(path)),
+    open: async (href) => void (await page.goto(toUrl(href))),
     tap: (key) =>
       page
         .getByLabel(t(key))

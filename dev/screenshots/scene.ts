@@ -1,4 +1,5 @@
 import type { Locale } from '@/domain/locale';
+import type { Href } from 'expo-router';
 import type { ParseKeys, TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
@@ -11,7 +12,7 @@ export type Stage = {
   t: TFunction;
   page: Page;
   /** Opens a route of the app. */
-  open: (path: string) => Promise<void>;
+  open: (href: Href) => Promise<void>;
   /** Taps the control whose label holds these words. */
   tap: (key: ParseKeys) => Promise<void>;
   /** Waits for these words. */

@@ -1,8 +1,11 @@
 import { DEV_PROJECT, LOOPBACK, PORT } from '../project';
 
-export async function clearFirestore(): Promise<void> {
+/** The emulator refuses while a function's last transaction still holds a lock, so this tries again. */
+export async function clearFirestore(triesLeft = 3): Promise<void> {
   const documents = `projects/${DEV_PROJECT.projectId}/databases/(default)/documents`;
   const url = `http://${LOOPBACK}:${PORT.firestore}/emulator/v1/${documents}`;
   const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`Firestore was not cleared: ${await response.text()}`);
+  if (response.ok) return;
+  if (triesLeft === 1) throw new Error(`Firestore was not cleared: ${await response.text()}`);
+  await clearFirestore(triesLeft - 1);
 }

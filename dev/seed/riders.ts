@@ -3,6 +3,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Block } from '@/domain/block';
 import type { EmergencyContact } from '@/domain/contact';
 import { paths } from '@/domain/paths';
+import type { Pin } from '@/domain/point';
+import type { SavedPlace } from '@/domain/saved-place';
 import { DAY_MS } from '@/domain/time';
 import { newUser, type User } from '@/domain/user';
 
@@ -62,4 +64,9 @@ export async function createOperator(profile: Partial<User> = {}): Promise<User>
 export async function block(owner: User, other: User): Promise<void> {
   const entry: Block = { riderIds: [owner.id, other.id], name: other.name, createdAt: Date.now() };
   await db.collection(paths.blocks(owner.id)).doc(other.id).set(entry);
+}
+
+export async function savePlace(owner: User, id: 'home' | 'work', pin: Pin): Promise<void> {
+  const place: SavedPlace = { ...pin, id, name: '' };
+  await db.collection(paths.savedPlaces(owner.id)).doc(id).set(place);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 /** Waits for a control to be there and enabled, then presses it. Of several, the last is the one on top. */
 export async function tap(name, role = 'button') {
@@ -12,6 +13,15 @@ export async function typeInto(label, text) {
 
 export async function flip(label, isOn) {
   fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+}
+
+/** Scrolls the screen's list to its end, and gives its length before and after the next page arrives. */
+export async function scrollToEnd() {
+  const list = () => screen.UNSAFE_getByType(FlatList);
+  const before = list().props.data.length;
+  fireEvent(list(), 'endReached');
+  await waitFor(() => expect(list().props.data.length).toBeGreaterThan(before));
+  return { before, after: list().props.data.length };
 }
 
 export async function expectText(text) {

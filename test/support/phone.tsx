@@ -93,6 +93,12 @@ export async function restartApp(networkMode = 'online') {
   await boot(userId, phone.parts, networkMode);
 }
 
+/** Starts the app again on the same phone, online, with someone else signed in. */
+export async function switchAccount(user) {
+  await kill();
+  await boot(user.id, phone.parts);
+}
+
 afterEach(async () => {
   if (phone.parts) await kill();
   phone.parts = null;
