@@ -30,6 +30,8 @@ export function hasBlockedMember(ride: Pick<Ride, 'memberIds'>, blockedIds: stri
 export function whyNotRide(user: User, hasContact: boolean): RefusalReason | null {
   if (user.standing !== 'active') return 'suspended';
   if (user.verification !== 'verified') return 'not_verified';
+  // Others could neither recognise nor block a rider with no name.
+  if (user.name === '') return 'name_length';
   return hasContact ? null : 'contact_needed';
 }
 

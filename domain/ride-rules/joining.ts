@@ -1,21 +1,17 @@
 // Asking for, granting and giving up a seat. Each rule returns the state unchanged when repeated.
-import type { Pin, Stretch } from '../point';
+import type { Stretch } from '../point';
 import { Refusal } from '../refusal';
 import type { RideState, Seat } from '../ride';
 import { matchRoute } from '../route-match';
 import type { Instant } from '../time';
 import { riderCard, type User } from '../user';
 import { canReleaseSeat, mayRideWomenOnly, sharesFare, whyNotRequest } from './allowed';
-import { findSeat, isWaiting, requireSeat, withSeat } from './seats';
+import { findSeat, isSamePlace, isWaiting, requireSeat, withSeat } from './seats';
 
 /** Every change to a ride reads all of its seats, so their number is bounded. */
 export const MAX_REQUESTS_A_RIDE = 40;
 
 export type SeatRequest = Stretch & { fareSeen: number };
-
-function isSamePlace(a: Pin, b: Pin): boolean {
-  return a.lat === b.lat && a.lng === b.lng;
-}
 
 /** A request that is waiting or was granted, so that asking again is a repeat. */
 export function isStanding(seat: Seat | null): boolean {

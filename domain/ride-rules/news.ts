@@ -25,7 +25,12 @@ function newsOfStatus(before: Ride, after: Ride, seat: Seat): News[] {
       if (after.fareTotal > before.fareTotal) {
         return [{ userId: riderId, kind: 'fare_raised', amount: after.fareTotal }];
       }
-      return [{ userId: hostId, kind: 'seat_withdrawn' }];
+      if (!before.memberIds.includes(riderId)) return [{ userId: hostId, kind: 'seat_withdrawn' }];
+      // The server can take a seat away too, and its rider must not be left waiting at the kerb.
+      return [
+        { userId: hostId, kind: 'seat_withdrawn' },
+        { userId: riderId, kind: 'ride_cancelled' },
+      ];
     default:
       return [];
   }

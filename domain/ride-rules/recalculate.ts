@@ -53,7 +53,9 @@ function withJoiners(ride: Ride, joiners: Joiner[], host: User | null): Ride {
 
 function withPaymentDetails(seat: Seat, ride: Ride, host: User | null): Seat {
   if (!canSettle(ride, seat.riderId)) return seat;
-  if (seat.shareAmount === 0) return { ...seat, paymentStatus: 'confirmed', shareFixed: true };
+  if (seat.shareAmount === 0) {
+    return { ...seat, paymentStatus: 'confirmed', shareFixed: true, hostWallet: null };
+  }
   return { ...seat, hostWallet: seat.paymentStatus === 'unpaid' && host ? host.wallet : null };
 }
 

@@ -1,4 +1,5 @@
 import type { Leg } from '../fare-split';
+import type { Point } from '../point';
 import { Refusal } from '../refusal';
 import type { RideState, Seat } from '../ride';
 
@@ -27,6 +28,10 @@ export function withSeats(
 
 export function isWaiting(seat: Seat): boolean {
   return seat.status === 'requested';
+}
+
+export function isSamePlace(a: Point, b: Point): boolean {
+  return a.lat === b.lat && a.lng === b.lng;
 }
 
 export function legOf(seat: Seat): Leg {

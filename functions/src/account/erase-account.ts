@@ -4,6 +4,7 @@ import type { Instant } from '@/domain/time';
 import type { User } from '@/domain/user';
 
 import { deleteAll } from '../delete-batch';
+import { finishAll } from '../finish-all';
 import { changeRide } from '../rides/change-ride';
 import { leaveUpcomingRides } from '../rides/leave-upcoming-rides';
 import type { Server } from '../server';
@@ -42,7 +43,7 @@ async function deleteOwnDocuments(server: Server, userId: string): Promise<void>
     db.collection(paths.ratings).where('fromId', '==', userId),
     db.collection(paths.ratings).where('toId', '==', userId),
   ];
-  await Promise.all([
+  await finishAll([
     ...owned.map(deleteAll),
     db.doc(paths.selfie(userId)).delete(),
     db.collection(paths.roles).doc(userId).delete(),
@@ -67,5 +68,5 @@ export async function finishDeletions(server: Server, now: Instant): Promise<voi
     .where('standing', '==', 'deleting')
     .limit(ACCOUNTS_A_SWEEP)
     .get();
-  await Promise.all(listOf<User>(unfinished).map((user) => eraseAccount(server, user, now)));
+  await finishAll(listOf<User>(unfinished).map((user) => eraseAccount(server, user, now)));
 }

@@ -3,6 +3,7 @@ import { paths } from '@/domain/paths';
 import type { Report } from '@/domain/report';
 import type { CasePerson, SosCase, SosEvent } from '@/domain/sos';
 
+import { finishAll } from '../finish-all';
 import type { Server } from '../server';
 import { dataOf, listOf } from '../snapshots';
 import { loadUsers } from '../users/load-users';
@@ -52,7 +53,7 @@ export async function forgetInClosedCases(server: Server, userId: string): Promi
         .get(),
     ),
   );
-  await Promise.all([
+  await finishAll([
     ...listOf<SosCase>(sosCases).map((sosCase) => forgetInSos(server, sosCase)),
     ...listOf<Report>(reports).map((report) => forgetInReport(server, report)),
   ]);

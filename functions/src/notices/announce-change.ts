@@ -4,6 +4,7 @@ import type { Notice } from '@/domain/notice';
 import { noticesOfChange, remindersOf } from '@/domain/ride-rules/news';
 import * as logger from 'firebase-functions/logger';
 
+import { finishAll } from '../finish-all';
 import type { RideContext } from '../rides/change-ride';
 import { readRide } from '../rides/read-ride';
 import type { RideChange } from '../rides/ride-documents';
@@ -30,13 +31,12 @@ const updateReminders: Announcement = async ({ server, now }, { before, after })
   const had = before ? remindersOf(before.ride) : [];
   const has = remindersOf(after.ride);
   const added = without(has, had).filter((reminder) => reminder.dueAt > now);
-  await Promise.all(added.map((reminder) => server.push.schedule(reminder)));
+  await finishAll(added.map((reminder) => server.push.schedule(reminder)));
 
-  // A withdrawal or cancellation can overtake an acceptance, and finds no reminder to take back yet.
-  const mayBeOvertaken = before !== null && added.length > 0;
-  const due = mayBeOvertaken ? remindersOf(await readRide(server, after.ride.id)) : has;
+  // A withdrawal or cancellation can overtake this change, and finds no reminder to take back yet.
+  const due = added.length > 0 ? remindersOf(await readRide(server, after.ride.id)) : has;
   const unwanted = without([...had, ...added], due);
-  await Promise.all(unwanted.map((reminder) => server.push.withdraw(reminder)));
+  await finishAll(unwanted.map((reminder) => server.push.withdraw(reminder)));
 };
 
 /** An accepted rider may be standing at the kerb with no data, so a cancellation also goes by SMS. */

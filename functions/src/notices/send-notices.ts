@@ -1,5 +1,6 @@
 import { isWanted, type Notice } from '@/domain/notice';
 
+import { finishAll } from '../finish-all';
 import type { Server } from '../server';
 import { loadUsers } from '../users/load-users';
 
@@ -13,5 +14,5 @@ export async function sendNotices(server: Server, notices: Notice[]): Promise<vo
     const reader = readers.get(notice.userId);
     return reader && isWanted(notice, reader.notifications);
   });
-  await Promise.all(wanted.map((notice) => server.push.schedule(notice)));
+  await finishAll(wanted.map((notice) => server.push.schedule(notice)));
 }

@@ -22,7 +22,7 @@ export async function applyRule(
   tx: Transaction,
   rideId: string,
   rule: RideRule,
-): Promise<RideChange> {
+): Promise<{ before: RideState; after: RideState }> {
   const before = await loadRide(db, tx, rideId);
   const host = liveUser(await tx.get(db.doc(paths.user(before.ride.hostId))));
   return { before, after: recalculate(await rule(before, tx), host) };

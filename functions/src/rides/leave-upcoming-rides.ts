@@ -5,6 +5,7 @@ import { cancelRide } from '@/domain/ride-rules/hosting';
 import { releaseSeat } from '@/domain/ride-rules/joining';
 import type { Instant } from '@/domain/time';
 
+import { finishAll } from '../finish-all';
 import type { Server } from '../server';
 import { listOf } from '../snapshots';
 import { changeRide } from './change-ride';
@@ -20,7 +21,7 @@ export async function leaveUpcomingRides(
     await server.db.collection(paths.rideSummaries(userId)).where('phase', '==', 'upcoming').get(),
   );
 
-  await Promise.all(
+  await finishAll(
     upcoming.filter(mustLeave).map(({ rideId }) =>
       changeRide({ server, user: null, now }, rideId, (state) => {
         if (!isBeforeStart(state.ride)) return state;

@@ -18,8 +18,8 @@ export const postRide = defineAction(POST_RIDE, (context) =>
       return [];
     }
 
-    await requireReadyToRide(server, tx, user.id);
-    const after = createRide(request, user, now);
+    const host = await requireReadyToRide(server, tx, user.id);
+    const after = createRide(request, host, now);
     const twins = await tx.get(
       server.db
         .collection(paths.rideSummaries(user.id))

@@ -16,6 +16,7 @@ export async function loadClashes(
   const nearby = await tx.get(
     db
       .collection(paths.rideSummaries(riderId))
+      .where('phase', 'in', ['upcoming', 'travelling'])
       .where('departAt', '>=', ride.departAt - CLASH_WINDOW_MS)
       .where('departAt', '<=', ride.departAt + CLASH_WINDOW_MS),
   );

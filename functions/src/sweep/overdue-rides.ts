@@ -6,6 +6,7 @@ import { FORGOTTEN_RIDE_MS, STALE_RIDE_MS } from '@/domain/schedule';
 import type { Instant } from '@/domain/time';
 import type { Query } from 'firebase-admin/firestore';
 
+import { finishAll } from '../finish-all';
 import { changeRide, type RideContext, type RideRule } from '../rides/change-ride';
 import { expirePings, pingsOf } from '../rides/ride-pings';
 import type { Server } from '../server';
@@ -14,7 +15,7 @@ const RIDES_A_SWEEP = 200;
 
 async function changeEach(context: RideContext, rides: Query, rule: RideRule): Promise<void> {
   const batch = await rides.limit(RIDES_A_SWEEP).select().get();
-  await Promise.all(batch.docs.map(({ id }) => changeRide(context, id, rule)));
+  await finishAll(batch.docs.map(({ id }) => changeRide(context, id, rule)));
 }
 
 export function cancelStaleRides(server: Server, now: Instant): Promise<void> {

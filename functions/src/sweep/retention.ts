@@ -3,6 +3,7 @@ import { CHAT_KEPT_MS, NOTICES_KEPT_MS, SAFETY_CASES_KEPT_MS } from '@/domain/re
 import type { Instant } from '@/domain/time';
 
 import { deleteBatch } from '../delete-batch';
+import { finishAll } from '../finish-all';
 import type { Server } from '../server';
 
 /** Collections whose documents carry their own `expiresAt`. */
@@ -27,5 +28,5 @@ export async function deleteExpired({ db }: Server, now: Instant): Promise<void>
       .where('status', '==', 'closed')
       .where('createdAt', '<=', oldestCase),
   ];
-  await Promise.all(expired.map(deleteBatch));
+  await finishAll(expired.map(deleteBatch));
 }

@@ -1,6 +1,7 @@
 import type { Instant } from '@/domain/time';
 
 import { finishDeletions } from '../account/erase-account';
+import { finishAll } from '../finish-all';
 import type { Server } from '../server';
 import { cancelStaleRides, completeForgottenRides } from './overdue-rides';
 import { deleteExpired } from './retention';
@@ -15,10 +16,6 @@ const JOBS = [
 ];
 
 /** All timed work. Each job takes a bounded batch, is safe to run twice at once, and runs even if another fails. */
-export async function sweep(server: Server, now: Instant): Promise<void> {
-  const outcomes = await Promise.allSettled(JOBS.map((job) => job(server, now)));
-  const failures = outcomes.flatMap((outcome) =>
-    outcome.status === 'rejected' ? [outcome.reason] : [],
-  );
-  if (failures.length > 0) throw new AggregateError(failures, 'The sweep did not finish.');
+export function sweep(server: Server, now: Instant): Promise<void> {
+  return finishAll(JOBS.map((job) => job(server, now)));
 }

@@ -1,5 +1,7 @@
 import type { Block } from '@/domain/block';
-import type { Query } from 'firebase-admin/firestore';
+import { paths } from '@/domain/paths';
+import type { Ride } from '@/domain/ride';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import type { Server } from '../server';
 import { listOf } from '../snapshots';
@@ -12,4 +14,18 @@ export function blocksInvolving({ db }: Server, userIds: string[]): Query {
 export async function loadBlockedIds(server: Server, userIds: string[]): Promise<string[]> {
   const blocks = listOf<Block>(await blocksInvolving(server, userIds).get());
   return blocks.flatMap((block) => block.riderIds).filter((id) => !userIds.includes(id));
+}
+
+/** Whether a block, made by either side, stands between this person and any member of the ride. */
+export async function isBlockedFrom(
+  { db }: Server,
+  tx: Transaction,
+  ride: Ride,
+  userId: string,
+): Promise<boolean> {
+  const possible = ride.memberIds.flatMap((memberId) => [
+    db.collection(paths.blocks(userId)).doc(memberId),
+    db.collection(paths.blocks(memberId)).doc(userId),
+  ]);
+  return (await tx.getAll(...possible)).some((block) => block.exists);
 }
