@@ -37,6 +37,13 @@ async function admit(server: Server, caller: Caller, userId: string | null): Pro
   return user;
 }
 
+/** Text that was cut in the middle of an emoji is not valid Unicode, and Firestore would refuse the whole write. */
+function readRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
+  return JSON.parse(JSON.stringify(parseOrRefuse(schema, data)), (_, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+}
+
 export function defineAction<Schema extends z.ZodType, Response>(
   call: Call<Schema, Response>,
   handle: (context: Context<Schema> & { user: User }) => Promise<Response>,
@@ -47,7 +54,7 @@ export function defineAction<Schema extends z.ZodType, Response>(
     options,
     run: async (server, { userId, data, now }) => {
       const user = await admit(server, call.caller, userId);
-      return handle({ server, user, request: parseOrRefuse(call.request, data), now });
+      return handle({ server, user, request: readRequest(call.request, data), now });
     },
   };
 }
@@ -60,6 +67,6 @@ export function definePublicAction<Schema extends z.ZodType, Response>(
   return {
     call,
     run: async (server, { data, address, now }) =>
-      handle({ server, address, request: parseOrRefuse(call.request, data), now }),
+      handle({ server, address, request: readRequest(call.request, data), now }),
   };
 }

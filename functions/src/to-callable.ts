@@ -21,6 +21,11 @@ function toHttpsError(error: unknown, name: string): HttpsError {
 
 export function toCallable(server: Server, action: Action): HttpsFunction {
   return onCall(action.options ?? {}, async ({ auth, data, rawRequest }) => {
+    // The SDK calls with no token when a bad network stops it refreshing one. This code makes the phone try again.
+    if (!auth && action.call.caller !== 'anyone') {
+      throw new HttpsError('unauthenticated', 'The call carried no token.');
+    }
+
     try {
       const userId = auth?.uid ?? null;
       return await action.run(server, {
