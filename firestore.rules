@@ -42,9 +42,11 @@ service cloud.firestore {
       return map.keys().hasOnly(fields) && map.keys().hasAll(fields);
     }
 
+    // Refuses what domain/typed-text.ts takes out: line breaks, and the marks that hide or reverse text.
     function isLine(text, shortest, longest) {
       return text is string && text.trim().size() >= shortest && text.size() <= longest
-        && text.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}]*');
+        && text.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}]*')
+        && text.matches('[^\\x{AD}\\x{200B}\\x{200E}\\x{200F}\\x{202A}-\\x{202E}\\x{2060}-\\x{2069}\\x{FEFF}]*');
     }
 
     // The shape that callables accept, so that whatever is written here can be named in a call.

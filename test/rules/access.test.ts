@@ -13,6 +13,7 @@ import { paths } from '@/domain/paths';
 
 import * as samples from './samples';
 import { ACTIVE, clientOf, EVERYONE, isAllowed, setUpWorld, store } from './world';
+import { collectionsMissingFrom } from '../support/collections';
 
 setUpWorld();
 
@@ -123,15 +124,7 @@ test.each(SERVER_ONLY)(
 );
 
 test('every collection in domain/paths.ts has a row', () => {
-  const collectionOf = (path) =>
-    path
-      .split('/')
-      .filter((_, index) => index % 2 === 0)
-      .join('/');
-  const declared = Object.values(paths).map((path) =>
-    typeof path === 'string' ? path : path('a', 'b'),
-  );
   const tested = [...ROWS.map(([, kind]) => samples[kind]('a').path), ...SERVER_ONLY];
 
-  expect(new Set(tested.map(collectionOf))).toEqual(new Set(declared.map(collectionOf)));
+  expect(collectionsMissingFrom(tested)).toEqual([]);
 });

@@ -100,6 +100,8 @@ describe('a profile', () => {
     ['a name of 41 characters', { name: bangla(41) }],
     ['a name with a line break', { name: 'Rumi\nAhmed' }],
     ['a name with a Unicode line separator', { name: 'Rumi\u2028Ahmed' }],
+    ['a name of zero-width spaces', { name: '\u200B\u200B' }],
+    ['a name that reverses the text after it', { name: 'Rumi\u202E' }],
     ['the null name of a deleted account', { name: null }],
     ['an unknown language', { locale: 'fr' }],
     ['an unknown notification choice', { 'notifications.offers': true }],

@@ -1,42 +1,18 @@
 import { db, devServer } from '@/dev/functions/dev-server';
 import { textsSentTo } from '@/dev/functions/sms-outbox';
 import { callAs } from '@/dev/seed/call-as';
-import { km } from '@/dev/seed/places';
-import { addContact, block, createAccount, createOperator, createRider } from '@/dev/seed/riders';
-import {
-  askForSeat,
-  bookedRide,
-  completedRide,
-  postRide,
-  rideUnderWay,
-  sendPing,
-  setOff,
-  storedRide,
-  takeSeat,
-} from '@/dev/seed/rides';
+import { createAccount, createRider } from '@/dev/seed/riders';
+import { bookedRide, completedRide, rideUnderWay, storedRide } from '@/dev/seed/rides';
 import { DELETE_ACCOUNT } from '@/domain/calls/account';
-import { EDIT_MEETING, END_RIDE } from '@/domain/calls/rides';
-import { CREATE_ALERT } from '@/domain/calls/search';
-import { WITHDRAW_SEAT } from '@/domain/calls/seats';
-import { PAY_SHARE, RATE_RIDER } from '@/domain/calls/settling';
+import { PAY_SHARE } from '@/domain/calls/settling';
 import { paths } from '@/domain/paths';
-import { DAY_MS } from '@/domain/time';
 import { sweep } from '@/functions/src/sweep/sweep';
 
+import { createShirin, HERS, shirinAfterABusyWeek } from './deletion/busy-week';
+import { collectionsMissingFrom } from '../support/collections';
+import { keepScene } from '../support/kept-scene';
 import { expectRefusal } from '../support/refusals';
 import { stored, storeDocuments, wholeDatabase } from '../support/whole-database';
-
-/** Every text of hers has her name in it, so these are all that a scan must look for. */
-const HERS = {
-  name: 'Shirin',
-  phone: '1811111111',
-  wallet: '1922222222',
-  contactPhone: '1733333333',
-  transactionId: '9AB7XK2L4M',
-  frontDoor: '23.700123',
-};
-const HOME = { lat: Number(HERS.frontDoor), lng: 90.4, label: 'Shirin’s gate' };
-const FROM_HOME = { pickup: HOME, drop: km(5) };
 
 const deleteAccount = (user) => callAs(user, DELETE_ACCOUNT, {});
 
@@ -46,98 +22,34 @@ async function pathsHolding(...texts) {
   return documents.filter(holds).map(([path]) => path);
 }
 
-async function createShirin() {
-  const shirin = await createOperator({
-    name: HERS.name,
-    phone: `+880${HERS.phone}`,
-    wallet: { provider: 'bkash', number: `0${HERS.wallet}` },
+describe('after a busy week', () => {
+  const week = keepScene(async () => ({ shirin: await shirinAfterABusyWeek() }));
+
+  test('every collection but the help articles has something to scan', () => {
+    expect(collectionsMissingFrom(Object.keys(week.documents))).toEqual([paths.helpArticles]);
   });
-  await addContact(shirin, { name: 'Shirin’s mother', phone: `+880${HERS.contactPhone}` });
-  await storeDocuments({
-    [paths.selfie(shirin.id)]: { userId: shirin.id, jpegBase64: 'Shirin’s face' },
-    [`${paths.savedPlaces(shirin.id)}/home`]: { id: 'home', name: '', ...HOME },
+
+  test('a scan of the whole database finds nothing of a deleted person', async () => {
+    await deleteAccount(week.shirin);
+
+    for (const text of Object.values(HERS)) expect(JSON.stringify(week.documents)).toContain(text);
+    expect(await pathsHolding(...Object.values(HERS))).toEqual([]);
   });
-  return shirin;
-}
 
-async function hostOneRide(shirin, friend) {
-  const rideId = await postRide(shirin, { pins: [HOME, km(10)] });
-  await takeSeat(rideId, friend, { pickup: km(1), drop: km(5) });
-  await callAs(shirin, EDIT_MEETING, { rideId, note: 'Ask for Shirin', plate: 'Shirin 11' });
-  await storeDocuments({
-    [`${paths.messages}/hello`]: { rideId, senderId: shirin.id, body: 'Shirin here' },
+  test('her random id is left only in rides, closed reports and a used transfer', async () => {
+    await deleteAccount(week.shirin);
+
+    const collections = (await pathsHolding(week.shirin.id)).map((path) => path.split('/')[0]);
+    expect(new Set(collections)).toEqual(new Set([paths.rides, paths.reports, paths.transfers]));
   });
-  await setOff(rideId);
-  await sendPing(rideId, shirin, HOME);
-  await callAs(shirin, END_RIDE, { rideId });
-  await callAs(friend, RATE_RIDER, {
-    rideId,
-    riderId: shirin.id,
-    stars: 5,
-    comment: 'Kind Shirin',
+
+  test('the sweep finishes a deletion that was interrupted at its first step', async () => {
+    await createAccount({ ...week.shirin, standing: 'deleting' });
+
+    await sweep(devServer, Date.now());
+
+    expect(await pathsHolding(...Object.values(HERS))).toEqual([]);
   });
-  await callAs(shirin, RATE_RIDER, {
-    rideId,
-    riderId: friend.id,
-    stars: 4,
-    comment: 'From Shirin',
-  });
-}
-
-async function joinOneRide(shirin, friend) {
-  const rideId = await postRide(friend);
-  await takeSeat(rideId, shirin, FROM_HOME);
-  await setOff(rideId);
-  await callAs(friend, END_RIDE, { rideId });
-  await callAs(shirin, PAY_SHARE, { rideId, amount: 75, transactionId: HERS.transactionId });
-}
-
-async function planTomorrow(shirin, friend) {
-  const departAt = Date.now() + DAY_MS;
-  await postRide(shirin, { pins: [HOME, km(10)], departAt });
-  const rideId = await postRide(friend, { departAt });
-  await askForSeat(rideId, shirin, FROM_HOME);
-  await callAs(shirin, WITHDRAW_SEAT, { rideId });
-  const journey = { ...FROM_HOME, window: null, womenOnly: false };
-  await callAs(shirin, CREATE_ALERT, { alertId: 'alert', journey });
-}
-
-async function shirinAfterABusyWeek() {
-  const shirin = await createShirin();
-  const friend = await createRider({ wallet: { provider: 'nagad', number: '01644444444' } });
-  await hostOneRide(shirin, friend);
-  await joinOneRide(shirin, friend);
-  await planTomorrow(shirin, friend);
-  await Promise.all([block(friend, shirin), block(shirin, friend)]);
-  return shirin;
-}
-
-test('a scan of the whole database finds nothing of a deleted person', async () => {
-  const shirin = await shirinAfterABusyWeek();
-  const before = JSON.stringify(await wholeDatabase());
-
-  await deleteAccount(shirin);
-
-  for (const text of Object.values(HERS)) expect(before).toContain(text);
-  expect(await pathsHolding(...Object.values(HERS))).toEqual([]);
-});
-
-test('her random id is left only in rides and in the record of a used transfer', async () => {
-  const shirin = await shirinAfterABusyWeek();
-
-  await deleteAccount(shirin);
-
-  const collections = (await pathsHolding(shirin.id)).map((path) => path.split('/')[0]);
-  expect(new Set(collections)).toEqual(new Set([paths.rides, paths.transfers]));
-});
-
-test('the sweep finishes a deletion that was interrupted at its first step', async () => {
-  const shirin = await shirinAfterABusyWeek();
-  await createAccount({ ...shirin, standing: 'deleting' });
-
-  await sweep(devServer, Date.now());
-
-  expect(await pathsHolding(...Object.values(HERS))).toEqual([]);
 });
 
 test('the sweep removes the sign-in when that last step failed', async () => {

@@ -2,7 +2,7 @@ import { db, devServer } from '@/dev/functions/dev-server';
 import { textsSentTo } from '@/dev/functions/sms-outbox';
 import { callAs } from '@/dev/seed/call-as';
 import { km } from '@/dev/seed/places';
-import { createAccount, createRider } from '@/dev/seed/riders';
+import { createAccount, createOperator, createRider } from '@/dev/seed/riders';
 import {
   askForSeat,
   bookedRide,
@@ -12,6 +12,7 @@ import {
   sendPing,
   takeSeat,
 } from '@/dev/seed/rides';
+import { CHANGE_GENDER } from '@/domain/calls/console';
 import { CANCEL_RIDE, EDIT_FARE } from '@/domain/calls/rides';
 import { ACCEPT_SEAT, DECLINE_SEAT, DROP_SEAT, WITHDRAW_SEAT } from '@/domain/calls/seats';
 import { ANSWER_PAYMENT, PAY_SHARE } from '@/domain/calls/settling';
@@ -71,6 +72,24 @@ describe('notices', () => {
     await callAs(joiner, WITHDRAW_SEAT, { rideId });
 
     expect(await kindsFor(host)).toEqual(['seat_requested', 'seat_withdrawn']);
+  });
+
+  test('a joiner hears when an operator’s correction takes her seat away', async () => {
+    const host = await createRider({ gender: 'woman' });
+    const joiner = await createRider({ gender: 'woman' });
+    await takeSeat(await postRide(host, { womenOnly: true }), joiner);
+
+    await callAs(await createOperator(), CHANGE_GENDER, { userId: joiner.id, gender: null });
+
+    expect(await kindsFor(joiner)).toEqual(['seat_accepted', 'ride_cancelled']);
+  });
+
+  test('a joiner hears nothing of her own withdrawal', async () => {
+    const { rideId, joiner } = await bookedRide();
+
+    await callAs(joiner, WITHDRAW_SEAT, { rideId });
+
+    expect(await kindsFor(joiner)).toEqual(['seat_accepted']);
   });
 
   test('a requester hears why a higher fare withdrew her request', async () => {

@@ -40,6 +40,12 @@ test('a user with no emergency contact cannot ask for a seat', async () => {
   await expectRefusal(askForSeat(rideId, await createAccount()), 'contact_needed');
 });
 
+test('a user who skipped giving a name cannot ask for a seat', async () => {
+  const { rideId } = await openRide();
+
+  await expectRefusal(askForSeat(rideId, await createRider({ name: '' })), 'name_length');
+});
+
 test('a retried request succeeds even when a new one would be refused', async () => {
   const ride = await openRide();
   const joya = await createRider();

@@ -32,6 +32,15 @@ describe('a ride that never started', () => {
     },
   );
 
+  test('is cancelled before the sweep reports that another ride is broken', async () => {
+    const { joiner } = await bookedRide();
+    await storeDocuments({ [paths.ride('broken')]: { status: 'open', departAt: 0 } });
+
+    await expect(sweep(devServer, Date.now() + 3 * HOUR_MS)).rejects.toThrow();
+
+    expect(await textsSentTo(db, joiner.phone)).toHaveLength(1);
+  });
+
   test('is cancelled once by two sweeps at once', async () => {
     const { joiner } = await bookedRide();
     const later = Date.now() + 3 * HOUR_MS;
