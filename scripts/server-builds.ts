@@ -41,6 +41,15 @@ export function productionBuilds(settings: Record<string, string | undefined>): 
     if (!settings[name]) throw new Error(`The build setting ${name} is missing. See .env.example.`);
     define[`process.env.${name}`] = JSON.stringify(settings[name]);
   }
+
+  // `firebase deploy` names its project. A console built for another would act on that one's riders.
+  const { GCLOUD_PROJECT: target, EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId } = settings;
+  if (target && target !== projectId) {
+    throw new Error(
+      `EXPO_PUBLIC_FIREBASE_PROJECT_ID is ${projectId}, but this deploys to ${target}.`,
+    );
+  }
+
   return serverBuilds({
     server: 'functions/src/index.ts',
     console: 'admin/index.tsx',

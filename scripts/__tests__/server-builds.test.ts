@@ -21,3 +21,7 @@ test('the production console is built with its project’s settings', async () =
 test.each(Object.keys(SETTINGS))('a build without %s fails with that name', (name) => {
   expect(() => productionBuilds({ ...SETTINGS, [name]: '' })).toThrow(name);
 });
+
+test('a console for one project is not deployed to another', () => {
+  expect(() => productionBuilds({ ...SETTINGS, GCLOUD_PROJECT: 'staging' })).toThrow('staging');
+});
