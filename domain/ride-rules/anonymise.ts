@@ -12,9 +12,10 @@ function blur(stop: Stop, locale: Locale): Stop {
 
 function withoutHost({ ride, seats, meeting }: RideState, { locale }: User): RideState {
   const stops = ride.stops.map((stop) => blur(stop, locale));
-  // A joiner who gets on or off at one of the host's stops holds a copy of that pin.
-  const blurCopy = (stop: Stop): Stop =>
-    ride.stops.some((hosts) => isSamePlace(hosts, stop)) ? blur(stop, locale) : stop;
+  // A joiner's pickup or drop can be a copy of one of the host's pins, label and all.
+  const isCopy = (stop: Stop): boolean =>
+    ride.stops.some((hosts) => isSamePlace(hosts, stop) && hosts.label === stop.label);
+  const blurCopy = (stop: Stop): Stop => (isCopy(stop) ? blur(stop, locale) : stop);
 
   return {
     ride: { ...ride, stops, routePolyline: encodeRoute(stops) },

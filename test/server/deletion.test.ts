@@ -1,8 +1,17 @@
 import { db, devServer } from '@/dev/functions/dev-server';
 import { textsSentTo } from '@/dev/functions/sms-outbox';
 import { callAs } from '@/dev/seed/call-as';
+import { km } from '@/dev/seed/places';
 import { createAccount, createRider } from '@/dev/seed/riders';
-import { bookedRide, completedRide, rideUnderWay, storedRide } from '@/dev/seed/rides';
+import {
+  bookedRide,
+  completedRide,
+  postRide,
+  rideUnderWay,
+  storedRide,
+  storedSeat,
+  takeSeat,
+} from '@/dev/seed/rides';
 import { DELETE_ACCOUNT } from '@/domain/calls/account';
 import { PAY_SHARE } from '@/domain/calls/settling';
 import { paths } from '@/domain/paths';
@@ -55,7 +64,7 @@ describe('after a busy week', () => {
 test('the sweep removes the sign-in when that last step failed', async () => {
   const user = await createRider();
   await devServer.auth.createUser({ uid: user.id, phoneNumber: user.phone });
-  jest.spyOn(devServer.auth, 'deleteUsers').mockRejectedValueOnce(new Error('Auth is down'));
+  jest.spyOn(devServer.auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth is down'));
   await expect(deleteAccount(user)).rejects.toThrow('Auth is down');
 
   await sweep(devServer, Date.now());
@@ -110,6 +119,17 @@ describe('the other riders', () => {
       hostShare: 225,
       fareTotal: 300,
     });
+  });
+
+  test('keep their own name for a place that a deleted host also used', async () => {
+    const [host, joiner] = [await createRider(), await createRider()];
+    const rideId = await postRide(host);
+    const pickup = { ...km(0), label: 'My office' };
+    await takeSeat(rideId, joiner, { pickup, drop: km(5) });
+
+    await deleteAccount(host);
+
+    expect(await storedSeat(rideId, joiner)).toMatchObject({ pickup });
   });
 
   test('bring nothing of a deleted host back by changing the ride', async () => {

@@ -50,6 +50,15 @@ async function deleteOwnDocuments(server: Server, userId: string): Promise<void>
   ]);
 }
 
+/** `deleteUsers` would ignore a missing user by itself, but Firebase allows it only once a second. */
+async function deleteSignIn({ auth }: Server, userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'auth/user-not-found') throw error;
+  }
+}
+
 /** One bounded pass over an account marked `deleting`. Every step can be repeated. */
 export async function eraseAccount(server: Server, user: User, now: Instant): Promise<void> {
   await leaveUpcomingRides(server, user.id, now);
@@ -58,7 +67,7 @@ export async function eraseAccount(server: Server, user: User, now: Instant): Pr
   if (!(await anonymiseRides(server, user, now))) return;
 
   // The user's document is what tells the sweep to come back, so it outlasts even the Auth user.
-  await server.auth.deleteUsers([user.id]);
+  await deleteSignIn(server, user.id);
   await server.db.doc(paths.user(user.id)).delete();
 }
 
