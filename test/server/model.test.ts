@@ -50,6 +50,9 @@ const anyDay = fc
     return alone.toSpliced(rushAt, 0, dice.slice(0, RUSH_SIZE));
   });
 
+/** The emulator's words for a transaction that lost a collision. The SDK reruns one only on real Firestore's. */
+const LOST_COLLISION = 'Transaction is invalid or closed';
+
 /** A refusal is a fair answer. Any other error is a fault. */
 async function succeeds(move, now) {
   try {
@@ -57,6 +60,7 @@ async function succeeds(move, now) {
     return true;
   } catch (error) {
     if (error instanceof Refusal) return false;
+    if (error.message.includes(LOST_COLLISION)) return succeeds(move, now);
     throw error;
   }
 }
