@@ -4,9 +4,10 @@ import { callAs } from '@/dev/seed/call-as';
 import { km } from '@/dev/seed/places';
 import { addContact, createRider } from '@/dev/seed/riders';
 import { askForSeat, bookedRide, completedRide, rideUnderWay, sendPing } from '@/dev/seed/rides';
-import { raiseSos, storedSosEvents } from '@/dev/seed/safety';
+import { raiseSos, storedIn, storedSosEvents } from '@/dev/seed/safety';
+import { START_RIDE } from '@/domain/calls/rides';
 import { MARK_SAFE } from '@/domain/calls/safety';
-import { DECLINE_SEAT } from '@/domain/calls/seats';
+import { DECLINE_SEAT, MARK_SEAT } from '@/domain/calls/seats';
 import { paths } from '@/domain/paths';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { SENDS_A_DAY } from '@/functions/src/safety/text-contacts';
@@ -33,6 +34,16 @@ describe('raising an SOS', () => {
       hostId: host.id,
       people: [{ phone: joiner.phone }, { phone: host.phone }],
     });
+  });
+
+  test('the case names a joiner who was marked absent', async () => {
+    const { rideId, host, joiner } = await bookedRide();
+    await callAs(host, START_RIDE, { rideId });
+    await callAs(host, MARK_SEAT, { rideId, riderId: joiner.id, status: 'no_show' });
+
+    await raiseSos(rideId, host);
+
+    expect(await storedIn(paths.sosCases)).toMatchObject([{ personIds: [host.id, joiner.id] }]);
   });
 
   test('the same id twice at once sends once', async () => {

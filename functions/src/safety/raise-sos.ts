@@ -1,6 +1,7 @@
 import { RAISE_SOS } from '@/domain/calls/safety';
 import { paths } from '@/domain/paths';
 import { Refusal } from '@/domain/refusal';
+import type { Seat } from '@/domain/ride';
 import { canRaiseSos } from '@/domain/ride-rules/allowed';
 import { fixOf, isLate, overallStatus, type SosCase, type SosEvent } from '@/domain/sos';
 import { sosText } from '@/domain/sos-text';
@@ -9,7 +10,7 @@ import type { z } from 'zod';
 
 import { defineAction } from '../action';
 import type { Server } from '../server';
-import { dataOf } from '../snapshots';
+import { dataOf, listOf } from '../snapshots';
 import { wordsIn } from '../words';
 import { casePeople } from './case-people';
 import { readRidePart, type RidePart } from './ride-part';
@@ -44,13 +45,20 @@ async function newEvent(
   };
 }
 
+/** Someone marked absent may be in the vehicle all the same. */
+async function absentIds({ db }: Server, rideId: string): Promise<string[]> {
+  const seats = await db.collection(paths.seats(rideId)).where('status', '==', 'no_show').get();
+  return listOf<Seat>(seats).map(({ riderId }) => riderId);
+}
+
 async function newCase(
   server: Server,
   event: SosEvent,
   { ride, plate }: RidePart,
 ): Promise<SosCase> {
+  const ids = [event.riderId, ...ride.memberIds, ...(await absentIds(server, ride.id))];
   return {
-    ...(await casePeople(server, [event.riderId, ...ride.memberIds])),
+    ...(await casePeople(server, ids)),
     id: event.id,
     status: 'open',
     hostId: ride.hostId,
