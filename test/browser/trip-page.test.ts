@@ -71,6 +71,18 @@ test('with no internet it keeps the last position and says that it is stuck', as
 
   await see('This page can’t refresh');
   expect(await page.innerText('main')).toContain('Near Shewrapara');
+  expect(await page.innerText('main')).not.toContain('just now');
+});
+
+test('it refreshes at once when the reader comes back to it', async () => {
+  const { rideId, nusrat, url } = await sharedCommute();
+  await page.goto(url);
+  await sendPing(rideId, nusrat, pinAt('Agargaon'));
+
+  await page.dispatchEvent('body', 'visibilitychange');
+
+  await see('Near Agargaon');
+  expect(await page.innerText('main')).not.toContain('Near Shewrapara');
 });
 
 test('an open page turns to "Trip ended" when the link is revoked', async () => {

@@ -10,6 +10,20 @@ const PADDING = 30;
 const VIEW_BOX = [-PADDING, -PADDING, MAP.width + 2 * PADDING, MAP.height + 2 * PADDING].join(' ');
 const MARGIN_M = 100;
 const LABEL_DY = { above: -14, below: 24 };
+const LABEL_MAX_LETTERS = 18;
+
+type LabelProps = { x: number; y: number; dy: number; label: string };
+
+/** SVG text does not wrap, so a label grows away from the nearer edge, and a long one is cut. */
+function StopLabel({ label, ...place }: LabelProps): ReactNode {
+  const letters = Array.from(new Intl.Segmenter().segment(label), ({ segment }) => segment);
+  const isLong = letters.length > LABEL_MAX_LETTERS;
+  return (
+    <text {...place} fill={COLOR.text} textAnchor={place.x < MAP.width / 2 ? 'start' : 'end'}>
+      {isLong ? `${letters.slice(0, LABEL_MAX_LETTERS).join('')}…` : label}
+    </text>
+  );
+}
 
 export function RouteDrawing({ trip, label }: { trip: Trip; label: string }): ReactNode {
   const { route, ownStops, fix } = trip;
@@ -30,14 +44,8 @@ export function RouteDrawing({ trip, label }: { trip: Trip; label: string }): Re
       {ownStops.map((stop, index) => (
         <circle key={index} {...centre(stop)} r={5} fill={COLOR.waiting} />
       ))}
-      <g fill={COLOR.text} textAnchor="middle">
-        <text {...toXy(northEnd)} dy={LABEL_DY.above}>
-          {northEnd.label}
-        </text>
-        <text {...toXy(southEnd)} dy={LABEL_DY.below}>
-          {southEnd.label}
-        </text>
-      </g>
+      <StopLabel {...toXy(northEnd)} dy={LABEL_DY.above} label={northEnd.label} />
+      <StopLabel {...toXy(southEnd)} dy={LABEL_DY.below} label={southEnd.label} />
       {fix && (
         <circle
           id="position"

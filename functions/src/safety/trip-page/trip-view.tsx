@@ -13,7 +13,7 @@ import { wordsIn } from '../../words';
 
 type Props = { trip: Trip; locale: Locale; now: Instant };
 
-function Fact({ label, value }: { label: string; value: string }): ReactNode {
+function Fact({ label, value }: { label: string; value: ReactNode }): ReactNode {
   return (
     <div>
       <dt>{label}</dt>
@@ -45,8 +45,11 @@ function Whereabouts({ trip: { phase, fix }, locale, now }: Props): ReactNode {
   return (
     <section className="card">
       <h2>{placeText(t, locale, fix)}</h2>
-      <p className={isStale(fix, now) ? 'waiting' : 'good'}>
-        {ageText(t, fix, now)} · {t('units.clock', { at: fix.at })}
+      <p>
+        {t('units.clock', { at: fix.at })}
+        <span id="age" className={isStale(fix, now) ? 'waiting' : 'good'}>
+          {` · ${ageText(t, fix, now)}`}
+        </span>
       </p>
       <a href={mapLink(fix)} rel="noreferrer">
         {t('tripPage.openMap')}
@@ -77,7 +80,13 @@ export function TripView(props: Props): ReactNode {
         <Fact label={t('trip.vehicle')} value={vehicleText(t, trip.vehicleType, trip.plate)} />
         <Fact
           label={t('tripPage.route')}
-          value={trip.route.map(({ label }) => label).join(' → ')}
+          value={
+            <ol>
+              {trip.route.map(({ label }, index) => (
+                <li key={index}>{label}</li>
+              ))}
+            </ol>
+          }
         />
       </dl>
     </>
