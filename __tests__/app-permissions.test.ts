@@ -59,5 +59,6 @@ test.each(iosPrompts)('%s is in our own words, in both languages', (key) => {
 });
 
 test('iOS may go on locating in the background', () => {
-  expect(ios.infoPlist.UIBackgroundModes).toContain('location');
+  // expo-task-manager always adds `fetch`.
+  expect(ios.infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location']);
 });

@@ -21,10 +21,15 @@ export type RaisedSos = {
 export type KnownSos = RaisedSos & { event: SosEvent | null };
 
 export type SosStage =
-  'ready' | 'sending' | 'sent' | 'failed' | 'unconfirmed' | 'safe' | 'safeUntold';
+  'ready' | 'sending' | 'sent' | 'failed' | 'unconfirmed' | 'sendingSafe' | 'safe' | 'safeUntold';
 
 export function isRepeat(latest: RaisedSos | null, now: Instant): boolean {
   return latest !== null && !latest.isSafe && Math.abs(now - latest.createdAt) < SAME_SOS_MS;
+}
+
+/** "I'm safe" travels under the id of the SOS that it ends, and is a message of its own. */
+export function isSameMessage(a: RaisedSos, b: RaisedSos): boolean {
+  return a.id === b.id && a.isSafe === b.isSafe;
 }
 
 /** Puts an SOS first among those waiting to be sent. "I'm safe" covers the earlier ones too. */
@@ -38,9 +43,14 @@ export function bestFix({ event, fix }: KnownSos): Fix | null {
   return event ? fixOf(event) : fix;
 }
 
+/** True once the server has texted every contact the rider's latest word. */
+export function hasReachedAll({ isSafe, event }: KnownSos): boolean {
+  return (isSafe ? event?.safeSmsStatus : event?.smsStatus) === 'sent';
+}
+
 export function sosStage(sos: KnownSos | null, isSending: boolean): SosStage {
-  if (isSending) return 'sending';
+  if (isSending) return sos?.isSafe ? 'sendingSafe' : 'sending';
   if (!sos) return 'ready';
-  if (sos.isSafe) return sos.event?.safeSmsStatus === 'sent' ? 'safe' : 'safeUntold';
+  if (sos.isSafe) return hasReachedAll(sos) ? 'safe' : 'safeUntold';
   return sos.event?.smsStatus ?? 'unconfirmed';
 }

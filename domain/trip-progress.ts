@@ -1,11 +1,13 @@
 import { metresBetween } from './geo';
-import { type Fix, isStale, type Ping } from './ping';
+import { type Fix, type Ping, PING_INTERVAL_MS } from './ping';
 import type { Point } from './point';
 import type { Meeting, Ride, Stop } from './ride';
 import { positionOnRoute } from './route';
 
 /** Nearer than this, a stop counts as reached. */
 const REACHED_M = 50;
+/** One missed ping is usual on a weak signal. */
+const HOST_LAG_MS = 2 * PING_INTERVAL_MS;
 
 export type NextStop = { stop: Stop; awayM: number };
 
@@ -39,7 +41,7 @@ export function vehicleFix(ride: Ride, pings: Ping[]): Fix | null {
     .sort((a, b) => b.at - a.at)
     .at(0);
   if (!newestAboard) return hostPing;
-  return hostPing && !isStale(hostPing, newestAboard.at) ? hostPing : newestAboard;
+  return hostPing && newestAboard.at - hostPing.at <= HOST_LAG_MS ? hostPing : newestAboard;
 }
 
 export function hasFinishedRiding(ride: Ride, userId: string): boolean {

@@ -6,7 +6,7 @@ import { nearestPlace } from './nearby-places';
 import type { Fix } from './ping';
 import type { Point } from './point';
 import type { VehicleType } from './ride';
-import { type Instant, MINUTE_MS } from './time';
+import { HOUR_MS, type Instant, MINUTE_MS } from './time';
 
 /** Any further from a known place, and "near" would send someone to the wrong street. */
 const NEAR_M = 700;
@@ -23,8 +23,10 @@ export function placeText(t: TFunction, locale: Locale, point: Point): string {
 }
 
 export function ageText(t: TFunction, fix: Fix, now: Instant): string {
-  const count = Math.floor((now - fix.at) / MINUTE_MS);
-  return count < 1 ? t('trip.justNow') : t('trip.minutesAgo', { count });
+  const ageMs = now - fix.at;
+  if (ageMs < MINUTE_MS) return t('trip.justNow');
+  if (ageMs < HOUR_MS) return t('trip.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
+  return t('trip.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
 }
 
 export function vehicleText(t: TFunction, vehicleType: VehicleType, plate = ''): string {

@@ -1,36 +1,47 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { SECOND_MS } from '@/domain/time';
 import { readStored, stored, updateStored } from '@/services/storage';
 import {
   askLocationPermission,
-  type LocationPermission,
-  readLocationPermission,
+  askToSwitchLocationOn,
+  type LocationStatus,
+  readLocationStatus,
 } from '@/services/trip-location';
 
 import type { Mutation } from './use-call';
 import { useUser } from './use-profile';
 
+const SWITCH_CHECK_MS = 2 * SECOND_MS;
+
 type LocationAccess = {
   /** Undefined until read. It is read again on coming back from the phone's settings. */
-  status: LocationPermission | undefined;
+  status: LocationStatus | undefined;
   agree: Mutation;
+  switchOn: Mutation;
 };
 
-/** Permission given for the map on Home is not consent to be followed, so it counts only after the disclosure. */
-export function useLocationAccess(): LocationAccess {
+/**
+ * Permission given for the map on Home is not consent to be followed, so it counts only after the
+ * disclosure. Android's pull-down location switch tells the app nothing, so `watchesSwitch` polls it.
+ */
+export function useLocationAccess({ watchesSwitch = false } = {}): LocationAccess {
   const hasAgreed = stored('account', useUser().id, 'agreed-to-pings', false);
   const { data: status, refetch } = useQuery({
     queryKey: ['location-access'],
-    queryFn: async (): Promise<LocationPermission> =>
-      (await readStored(hasAgreed)) ? readLocationPermission() : 'undetermined',
+    queryFn: async (): Promise<LocationStatus> =>
+      (await readStored(hasAgreed)) ? readLocationStatus() : 'unasked',
+    refetchInterval: ({ state }) =>
+      watchesSwitch && state.data === 'switchedOff' && SWITCH_CHECK_MS,
   });
 
   const agree = useMutation({
     mutationFn: async () => {
-      await askLocationPermission();
       await updateStored(hasAgreed, () => true);
-      await refetch();
+      await askLocationPermission();
     },
+    onSettled: () => refetch(),
   });
-  return { status, agree };
+  const switchOn = useMutation({ mutationFn: askToSwitchLocationOn, onSettled: () => refetch() });
+  return { status, agree, switchOn };
 }

@@ -1,15 +1,14 @@
 import { useIsMutating, useQuery } from '@tanstack/react-query';
 
-import { type KnownSos, type RaisedSos, withSos } from '@/domain/raised-sos';
+import { isSameMessage, type KnownSos, type RaisedSos, withSos } from '@/domain/raised-sos';
 import { isRefusal } from '@/domain/refusal';
-import type { SosEvent } from '@/domain/sos';
 import { SECOND_MS } from '@/domain/time';
 import { reportFailure } from '@/services/failures';
 import { latestSos, recordSos, sosOutbox } from '@/services/sos';
 
 import { useIsOnline } from './use-is-online';
 import { useUser } from './use-profile';
-import { useStored } from './use-stored';
+import { useRemembered } from './use-remembered';
 
 const RETRY_MS = 15 * SECOND_MS;
 
@@ -19,48 +18,44 @@ export const SOS_KEY = 'sos';
 type SosOutbox = {
   waiting: RaisedSos[];
   latest: KnownSos | null;
+  readLatest: () => Promise<KnownSos | null>;
   /** Writes an SOS, or a change to one, on the phone. */
   keep: (sos: RaisedSos) => Promise<void>;
-  deliver: (sos: RaisedSos) => Promise<SosEvent>;
+  deliver: (sos: RaisedSos) => Promise<void>;
 };
 
 export function useSosOutbox(): SosOutbox {
   const user = useUser();
-  const [waiting, updateWaiting] = useStored(sosOutbox(user.id));
-  const [latest, updateLatest] = useStored(latestSos(user.id));
+  const waiting = useRemembered(sosOutbox(user.id));
+  const latest = useRemembered(latestSos(user.id));
 
   async function keep(sos: RaisedSos): Promise<void> {
-    // A phone whose storage is full must still send the SOS.
     await Promise.all([
-      updateLatest((known) => ({ ...sos, event: known?.id === sos.id ? known.event : null })),
-      updateWaiting((all) => withSos(all, sos)),
-    ]).catch(reportFailure);
+      latest.update((known) => ({ ...sos, event: known?.id === sos.id ? known.event : null })),
+      waiting.update((all) => withSos(all, sos)),
+    ]);
   }
 
-  /** If the rider said "I'm safe" while the SOS was on its way, that is still to be delivered. */
   function forget(sos: RaisedSos): Promise<void> {
-    return updateWaiting((all) =>
-      all.filter(({ id, isSafe }) => id !== sos.id || isSafe !== sos.isSafe),
-    );
+    return waiting.update((all) => all.filter((other) => !isSameMessage(other, sos)));
   }
 
-  async function keepAnswer(sos: RaisedSos, event: SosEvent): Promise<void> {
-    await updateLatest((known) => (known?.id === sos.id ? { ...known, event } : known));
-    if (event.smsStatus !== null) await forget(sos);
-  }
-
-  async function deliver(sos: RaisedSos): Promise<SosEvent> {
+  async function deliver(sos: RaisedSos): Promise<void> {
     try {
       const event = await recordSos(sos);
-      await keepAnswer(sos, event).catch(reportFailure);
-      return event;
+      // An earlier try is still waiting for the gateway, so the next one fetches the results.
+      if (event.smsStatus === null) return;
+      await latest.update((known) =>
+        known && isSameMessage(known, sos) ? { ...known, event } : known,
+      );
+      await forget(sos);
     } catch (error) {
       if (isRefusal(error, 'sos_closed', 'ride_unavailable', 'bad_request')) await forget(sos);
       throw error;
     }
   }
 
-  return { waiting, latest, keep, deliver };
+  return { waiting: waiting.value, latest: latest.value, readLatest: latest.read, keep, deliver };
 }
 
 /** Keeps trying whatever the server has not answered, from any screen and across restarts. */

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import {
   ANSWER_WAIT_MS,
   bestFix,
+  hasReachedAll,
   isRepeat,
+  isSameMessage,
   type KnownSos,
   type RaisedSos,
   type SosStage,
@@ -13,6 +15,7 @@ import {
 import { unreached } from '@/domain/sos';
 import { sosText } from '@/domain/sos-text';
 import { reportFailure } from '@/services/failures';
+import { untilInFront } from '@/services/foreground';
 import { newId } from '@/services/ids';
 import { parts } from '@/services/parts';
 import { dialEmergencyNumber, openComposer } from '@/services/telephony';
@@ -46,20 +49,26 @@ function useComposer(): (sos: KnownSos) => Promise<void> {
 
 /** Sends through the server, and falls back on the composer unless every contact was reached in time. */
 function useSend(): (sos: RaisedSos) => Promise<void> {
-  const { keep, deliver } = useSosOutbox();
+  const { keep, deliver, readLatest } = useSosOutbox();
   const compose = useComposer();
+
+  // The rider may be calling 999. From behind the dialler, old Androids would cover it and new ones open nothing.
+  async function fallBack(sos: RaisedSos): Promise<void> {
+    await untilInFront();
+    const known = await readLatest();
+    if (known && isSameMessage(known, sos) && !hasReachedAll(known)) await compose(known);
+  }
 
   return async (sos) => {
     await keep(sos);
-    const event = onlineManager.isOnline() ? await within(ANSWER_WAIT_MS, deliver(sos)) : null;
-    const status = sos.isSafe ? event?.safeSmsStatus : event?.smsStatus;
-    if (status !== 'sent') compose({ ...sos, event }).catch(reportFailure);
+    if (onlineManager.isOnline()) await within(ANSWER_WAIT_MS, deliver(sos));
+    fallBack(sos).catch(reportFailure);
   };
 }
 
 export function useSos(rideId: string): { sos: KnownSos | null; stage: SosStage } {
   const { latest } = useSosOutbox();
-  const isSending = useIsMutating(RAISING) > 0;
+  const isSending = useIsMutating({ mutationKey: [SOS_KEY] }) > 0;
   const sos = latest?.rideId === rideId ? latest : null;
   return { sos, stage: sosStage(sos, isSending) };
 }

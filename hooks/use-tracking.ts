@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { watchForeground } from '@/services/connection';
 import { reportFailure } from '@/services/failures';
+import { isInFront } from '@/services/foreground';
 import { parts } from '@/services/parts';
 import { useSession } from '@/stores/session';
 
@@ -19,18 +20,18 @@ export function useTracking(): void {
   const ridesAhead = useRidesAhead().data;
   const rideId = ridesAhead?.find(({ phase }) => phase === 'travelling')?.rideId ?? null;
   const ride = useRide(rideId).data;
-  const { status } = useLocationAccess();
-  const mayStart = Boolean(ride) && status === 'granted';
+  const { status } = useLocationAccess({ watchesSwitch: rideId !== null });
+  const mayStart = Boolean(ride) && status === 'ready';
   const isOffRide = ridesAhead !== undefined && rideId === null;
 
   const start = useEffectEvent(() => {
-    if (ride) parts().tracker.start(ride, userId).catch(reportFailure);
+    if (ride && isInFront()) parts().tracker.start(ride, userId).catch(reportFailure);
   });
   useEffect(() => {
     if (!mayStart) return;
     start();
     // Android starts the service only while the app is in front, and may have killed it meanwhile.
-    return watchForeground((isInFront) => isInFront && start());
+    return watchForeground((hasReturned) => hasReturned && start());
   }, [mayStart, rideId]);
 
   useEffect(() => {

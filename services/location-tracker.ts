@@ -31,7 +31,7 @@ function trackedRide(userId: string): Stored<TrackedRide | null> {
 }
 
 async function start(ride: Ride, userId: string): Promise<void> {
-  const until = Date.now() + FORGOTTEN_RIDE_MS;
+  const until = (ride.startedAt ?? Date.now()) + FORGOTTEN_RIDE_MS;
   await updateStored(trackedRide(userId), () => ({ rideId: ride.id, until }));
   lastFixAt = 0;
   await Location.startLocationUpdatesAsync(TASK, {

@@ -13,8 +13,17 @@ export function pingsSource(rideId: string): Source<Ping[]> {
   return querySource(paths.pings, rideId, [where('rideId', '==', rideId)]);
 }
 
+const ownPingWatchers = new Set<(ping: Ping) => void>();
+
+/** Hears each of this phone's pings as it is taken, whether or not it then reaches the server. */
+export function watchOwnPings(onPing: (ping: Ping) => void): () => void {
+  ownPingWatchers.add(onPing);
+  return () => ownPingWatchers.delete(onPing);
+}
+
 /** A ping that cannot be sent is not queued, as the next one replaces it. */
 export function sendPing(ping: Ping): Promise<void> {
+  ownPingWatchers.forEach((onPing) => onPing(ping));
   return save({ path: paths.ping(ping.rideId, ping.userId), set: ping });
 }
 

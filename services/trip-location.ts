@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 
 import type { Fix } from '@/domain/ping';
 import { FIX_WAIT_MS } from '@/domain/raised-sos';
+import { Refusal } from '@/domain/refusal';
 import { within } from '@/utils/within';
 
 import { watchForeground } from './connection';
@@ -33,16 +34,26 @@ export async function findFix(): Promise<Fix | null> {
   return location && toFix(location);
 }
 
-export type LocationPermission = 'granted' | 'undetermined' | 'denied';
+export type LocationStatus = 'ready' | 'unasked' | 'denied' | 'switchedOff';
 
-/** An approximate location can be kilometres out, which would mislead the family and misprice a share. */
-export async function readLocationPermission(): Promise<LocationPermission> {
+export async function readLocationStatus(): Promise<LocationStatus> {
   const { granted, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
-  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
-  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'denied' : 'granted';
+  if (!granted) return canAskAgain ? 'unasked' : 'denied';
+  // An approximate location can be kilometres out, which would mislead the family and misprice a share.
+  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'denied';
+  return (await Location.hasServicesEnabledAsync()) ? 'ready' : 'switchedOff';
 }
 
 /** "While using the app" is enough on both systems, as tracking always starts with the app in front. */
 export async function askLocationPermission(): Promise<void> {
   await Location.requestForegroundPermissionsAsync();
+}
+
+/** Shows Android's own dialog, which rejects on "No thanks". iOS reports a switched-off location as denied. */
+export async function askToSwitchLocationOn(): Promise<void> {
+  try {
+    await Location.enableNetworkProviderAsync();
+  } catch {
+    throw new Refusal('location_still_off');
+  }
 }

@@ -10,6 +10,7 @@ import { SheetPanel } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { COLOR } from '@/constants/palette';
 import type { Ride } from '@/domain/ride';
+import { isUnmarked } from '@/domain/ride-rules/allowed';
 import { vehicleText } from '@/domain/trip-text';
 import { useUser } from '@/hooks/use-profile';
 import { useMeeting } from '@/hooks/use-ride';
@@ -20,13 +21,18 @@ import { TripPosition } from './trip-position';
 
 function HostLine({ ride }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();
+  const { id } = useUser();
   const meeting = useMeeting(ride);
+  const isWaiting = ride.joiners.some(
+    (joiner) => joiner.riderId === id && isUnmarked(ride, joiner),
+  );
   return (
     <Row gap="wide" accessible>
       <Avatar name={ride.host.name} />
       <Column gap="none" fills>
         <Text type="strong">{formatName(t, ride.host.name)}</Text>
         <Text tone="muted">{vehicleText(t, ride.vehicleType, meeting?.plate)}</Text>
+        {isWaiting && meeting?.note ? <Text>{meeting.note}</Text> : null}
       </Column>
     </Row>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/boxes';
+import { Column, Row } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorBanner } from '@/components/ui/error-banner';
@@ -9,15 +9,38 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { PermissionDenied } from '@/components/ui/permission-denied';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
+import type { Mutation } from '@/hooks/use-call';
 import { useLocationAccess } from '@/hooks/use-location-access';
 
-/** Stands in for the map until the rider has read what is sent, and allowed it. */
+type RequestProps = { title: string; reason: string; label: string; action: Mutation };
+
+function Request({ title, reason, label, action }: RequestProps): ReactNode {
+  return (
+    <Card tone="accent">
+      <Row gap="wide">
+        <IconTile icon="location" />
+        <Column fills>
+          <Text type="header" role="heading">
+            {title}
+          </Text>
+        </Column>
+      </Row>
+      <Text>{reason}</Text>
+      <ErrorBanner error={action.error} />
+      <Button label={label} busy={action.isPending} onPress={action.mutate} />
+    </Card>
+  );
+}
+
+/** Stands in for the map until the rider has read what is sent, allowed it, and has location on. */
 export function LocationGate(): ReactNode {
   const { t } = useTranslation();
-  const { status, agree } = useLocationAccess();
+  const { status, agree, switchOn } = useLocationAccess();
 
   if (status === undefined) return <Spinner />;
-  if (status === 'denied') {
+  // After a first "Don't allow", Android lets the app ask once more, which it does on the next visit.
+  const hasJustRefused = status === 'unasked' && agree.isSuccess;
+  if (status === 'denied' || hasJustRefused) {
     return (
       <PermissionDenied
         icon="location"
@@ -26,17 +49,22 @@ export function LocationGate(): ReactNode {
       />
     );
   }
+  if (status === 'switchedOff') {
+    return (
+      <Request
+        title={t('liveTrip.offTitle')}
+        reason={t('liveTrip.deniedReason')}
+        label={t('liveTrip.switchOn')}
+        action={switchOn}
+      />
+    );
+  }
   return (
-    <Card tone="accent">
-      <Row gap="wide" wraps>
-        <IconTile icon="location" />
-        <Text type="header" role="heading">
-          {t('liveTrip.disclosureTitle')}
-        </Text>
-      </Row>
-      <Text>{t('liveTrip.disclosure')}</Text>
-      <ErrorBanner error={agree.error} />
-      <Button label={t('liveTrip.agree')} busy={agree.isPending} onPress={agree.mutate} />
-    </Card>
+    <Request
+      title={t('liveTrip.disclosureTitle')}
+      reason={t('liveTrip.disclosure')}
+      label={t('liveTrip.agree')}
+      action={agree}
+    />
   );
 }

@@ -10,7 +10,6 @@ import type { Point } from '@/domain/point';
 import type { Ride } from '@/domain/ride';
 import { nextStop, pendingJoinerStops, vehicleFix } from '@/domain/trip-progress';
 import { usePings } from '@/hooks/use-live-trip';
-import { useUser } from '@/hooks/use-profile';
 import { useMeeting } from '@/hooks/use-ride';
 
 import { NextStopLine, PositionAge } from './trip-status';
@@ -23,13 +22,12 @@ type Props = { ride: Ride; header: ReactNode; panelHeight: number };
 
 /** The map and the next stop. Pings are listened to here, so that nothing else redraws on one. */
 export function TripPosition({ ride, header, panelHeight }: Props): ReactNode {
-  const user = useUser();
   const pings = usePings(ride.id);
   const joinerStops = pendingJoinerStops(ride, useMeeting(ride)?.joinerStops ?? []);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const { stops } = ride;
-  const vehicle = vehicleFix(ride, pings);
+  const vehicle = vehicleFix(ride, pings.all);
   const pins = [
     ...pinsOf('start', stops.slice(0, 1)),
     ...pinsOf('via', stops.slice(1, -1)),
@@ -52,8 +50,8 @@ export function TripPosition({ ride, header, panelHeight }: Props): ReactNode {
       >
         {header}
         <Column gap="tight" style={styles.status}>
-          <NextStopLine {...nextStop(stops, joinerStops, vehicle ?? stops[0])} />
-          <PositionAge vehicle={vehicle} own={pings.find(({ userId }) => userId === user.id)} />
+          {vehicle && <NextStopLine {...nextStop(stops, joinerStops, vehicle)} />}
+          <PositionAge vehicle={vehicle} own={pings.delivered} />
         </Column>
       </Glass>
     </>

@@ -1,7 +1,7 @@
 // Only the entries import this file, as react-native-maps throws where its native module is missing.
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NativeMap, { type LatLng, Marker, Polyline } from 'react-native-maps';
+import NativeMap, { type EdgePadding, type LatLng, Marker, Polyline } from 'react-native-maps';
 
 import { COLOR } from '@/constants/palette';
 import { boundsAround } from '@/domain/geo';
@@ -19,6 +19,9 @@ const NIGHT_STYLE = [
   { featureType: 'water', elementType: 'geometry', stylers: [{ color: COLOR.page }] },
 ];
 
+/** The least height that a header and a sheet leave to the camera. */
+const MIN_CLEAR_HEIGHT = 80;
+
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
 function GlowingPin({ pin }: { pin: MapPin }): ReactNode {
@@ -32,9 +35,20 @@ function GlowingPin({ pin }: { pin: MapPin }): ReactNode {
   );
 }
 
+/** Google's map throws when asked to fit a region into no room, which large text on a small phone would leave. */
+function paddingWithin(height: number, { top, bottom } = { top: 0, bottom: 0 }): EdgePadding {
+  const room = Math.max(0, height - MIN_CLEAR_HEIGHT);
+  const scale = top + bottom > room ? room / (top + bottom) : 1;
+  return { top: top * scale, bottom: bottom * scale, left: 0, right: 0 };
+}
+
 export function NativeMapView({ focus, route, pins, covered, onPress }: MapViewProps): ReactNode {
   const map = useRef<NativeMap>(null);
-  const [isReady, setReady] = useState(false);
+  const [isLoaded, setLoaded] = useState(false);
+  const [height, setHeight] = useState(0);
+  // Android's map throws if it is padded before it has loaded, or moved before it has a size.
+  const isReady = isLoaded && height > 0;
+  const padding = paddingWithin(height, covered);
   const { south, north, west, east } = boundsAround(focus, FOCUS_MARGIN_M);
   const region = useMemo(
     () => ({
@@ -48,21 +62,21 @@ export function NativeMapView({ focus, route, pins, covered, onPress }: MapViewP
 
   useEffect(() => {
     if (isReady) map.current?.animateToRegion(region);
-  }, [isReady, region, covered?.top, covered?.bottom]);
+  }, [isReady, region, padding.top, padding.bottom]);
 
   return (
     <NativeMap
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={region}
-      // Android's map throws if it is given padding before it is ready.
-      mapPadding={isReady ? { top: 0, bottom: 0, ...covered, left: 0, right: 0 } : undefined}
+      mapPadding={isReady ? padding : undefined}
       customMapStyle={NIGHT_STYLE}
       userInterfaceStyle="dark"
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
-      onMapReady={() => setReady(true)}
+      onMapReady={() => setLoaded(true)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onPress={({ nativeEvent: { coordinate } }) =>
         onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
       }

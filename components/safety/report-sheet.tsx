@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,6 @@ import { Banner } from '@/components/ui/banner';
 import { Row } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Sheet } from '@/components/ui/sheet';
@@ -43,9 +42,8 @@ type Props = { rideId: string; rider: NamedRider; messageId?: string; onClose: (
 
 export function ReportSheet({ rideId, rider, messageId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isLeaving, setLeaving] = useState(false);
   const report = useReport({ rideId, riderId: rider.id, messageId: messageId ?? null });
-  const { control, getValues, handleSubmit } = useForm<Complaint>({
+  const { control, formState, handleSubmit } = useForm<Complaint>({
     resolver: zodResolver(complaintSchema),
     defaultValues: { details: '' },
   });
@@ -65,7 +63,6 @@ export function ReportSheet({ rideId, rider, messageId, onClose }: Props): React
   }
 
   const send = handleSubmit((complaint) => report.mutate(complaint));
-  const leave = (): void => (getValues('details') === '' ? onClose() : setLeaving(true));
   const footer = (
     <>
       <ErrorBanner error={report.error} />
@@ -74,7 +71,7 @@ export function ReportSheet({ rideId, rider, messageId, onClose }: Props): React
   );
 
   return (
-    <Sheet title={title} onClose={leave} footer={footer}>
+    <Sheet title={title} onClose={onClose} isDirty={formState.dirtyFields.details} footer={footer}>
       <Text tone="muted">{t('reporting.intro')}</Text>
       <ReasonField control={control} />
       <TextField
@@ -84,16 +81,6 @@ export function ReportSheet({ rideId, rider, messageId, onClose }: Props): React
         label={t('reporting.details')}
         hint={messageId && t('reporting.withMessage')}
       />
-      {isLeaving && (
-        <ConfirmSheet
-          destructive
-          title={t('reporting.discardTitle')}
-          message={t('reporting.discardMessage')}
-          confirmLabel={t('reporting.discard')}
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
     </Sheet>
   );
 }

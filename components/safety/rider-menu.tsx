@@ -11,31 +11,40 @@ import { ReportSheet } from './report-sheet';
 
 type Props = { rideId: string; rider: NamedRider };
 
+/** Its sheet opens on top of the menu, as iOS cannot present one sheet while it dismisses another. */
+function ReportRow(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="flag"
+        tone="waiting"
+        title={t('reporting.report')}
+        detail={t('reporting.reportHint')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <ReportSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 export function RiderMenu({ rideId, rider }: Props): ReactNode {
   const { t } = useTranslation();
-  const [shown, show] = useState<'menu' | 'report' | null>(null);
-  const close = (): void => show(null);
-
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
         label={t('blocking.menu', { name: rider.name })}
-        onPress={() => show('menu')}
+        onPress={() => setOpen(true)}
       />
-      {shown === 'menu' && (
-        <Sheet title={rider.name} onClose={close}>
-          <ListRow
-            icon="flag"
-            tone="waiting"
-            title={t('reporting.report')}
-            detail={t('reporting.reportHint')}
-            onPress={() => show('report')}
-          />
+      {isOpen && (
+        <Sheet title={rider.name} onClose={() => setOpen(false)}>
+          <ReportRow rideId={rideId} rider={rider} />
           <BlockRow rider={rider} />
         </Sheet>
       )}
-      {shown === 'report' && <ReportSheet rideId={rideId} rider={rider} onClose={close} />}
     </>
   );
 }

@@ -18,6 +18,7 @@ const LOOK: Record<SosStage, { tone: Tone; icon: IconName; needsOwnSms?: true }>
   sent: { tone: 'good', icon: 'checkmark-circle' },
   failed: { tone: 'waiting', icon: 'alert-circle', needsOwnSms: true },
   unconfirmed: { tone: 'waiting', icon: 'alert-circle', needsOwnSms: true },
+  sendingSafe: { tone: 'info', icon: 'paper-plane' },
   safe: { tone: 'good', icon: 'shield-checkmark' },
   safeUntold: { tone: 'waiting', icon: 'shield-checkmark', needsOwnSms: true },
 };

@@ -1,7 +1,7 @@
 import { km } from '@/dev/seed/places';
 
 import { routeStops } from '../route';
-import { MINUTE_MS } from '../time';
+import { SECOND_MS } from '../time';
 import { nextStop, vehicleFix } from '../trip-progress';
 
 const ROUTE = routeStops([km(0), km(4), km(10)]);
@@ -25,17 +25,17 @@ describe('the next stop', () => {
 describe('the vehicle’s position', () => {
   const rideWith = (status) => ({ hostId: 'host', joiners: [{ riderId: 'joya', status }] });
   const hostPing = { userId: 'host', at: 0 };
-  const joinerPing = (minutes) => ({ userId: 'joya', at: minutes * MINUTE_MS });
+  const joinerPing = (seconds) => ({ userId: 'joya', at: seconds * SECOND_MS });
 
   test('it is the host’s, so that the dot does not jump between phones', () => {
-    expect(vehicleFix(rideWith('aboard'), [hostPing, joinerPing(1)])).toBe(hostPing);
+    expect(vehicleFix(rideWith('aboard'), [hostPing, joinerPing(20)])).toBe(hostPing);
   });
 
   test('it is a passenger’s once the host’s phone has gone quiet', () => {
-    expect(vehicleFix(rideWith('aboard'), [hostPing, joinerPing(3)]).userId).toBe('joya');
+    expect(vehicleFix(rideWith('aboard'), [hostPing, joinerPing(40)]).userId).toBe('joya');
   });
 
   test('it is never that of a joiner who is still waiting', () => {
-    expect(vehicleFix(rideWith('accepted'), [joinerPing(3)])).toBeNull();
+    expect(vehicleFix(rideWith('accepted'), [joinerPing(40)])).toBeNull();
   });
 });

@@ -3,6 +3,7 @@ export type SafetyRefusal =
   | 'not_on_ride'
   | 'link_revoked'
   | 'no_trusted_contact'
+  | 'location_still_off'
   | 'no_sms_app'
   | 'no_dialler'
   | 'report_reason_missing'

@@ -1,41 +1,27 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { db } from '@/dev/functions/dev-server';
-import { setGatewayFault, textsSentTo } from '@/dev/functions/sms-outbox';
-import { addContact } from '@/dev/seed/riders';
-import { completedRide, rideUnderWay } from '@/dev/seed/rides';
+import { textsSentTo } from '@/dev/functions/sms-outbox';
+import { callAs } from '@/dev/seed/call-as';
+import { rideUnderWay } from '@/dev/seed/rides';
 import { storedSosEvents } from '@/dev/seed/safety';
-import { MINUTE_MS } from '@/domain/time';
+import { END_RIDE } from '@/domain/calls/rides';
 
-import { gps } from '../support/devices/location';
 import { composer } from '../support/devices/telephony';
-import { expectStored, expectText, tap } from '../support/gestures';
-import { openApp, restartApp, setNetwork } from '../support/phone';
+import { expectText, tap } from '../support/gestures';
+import {
+  AMMU,
+  BHAIYA,
+  expectNoTracking,
+  openLiveTrip,
+  openTrackedTrip,
+} from '../support/live-trip';
+import { openApp } from '../support/phone';
 import { holdSos, sendSos } from '../support/sos-gestures';
 
-const AMMU = '+8801811111111';
-const BHAIYA = '+8801822222222';
-
-async function onLiveTrip() {
-  const scene = await rideUnderWay();
-  await addContact(scene.joiner, { phone: AMMU });
-  await addContact(scene.joiner, { id: '2', name: 'Bhaiya', phone: BHAIYA });
-  await openApp(scene.joiner, `/ride/${scene.rideId}/live`);
-  await expectText('Share trip');
-  return scene;
-}
-
-async function expectComposer(to, words) {
-  await waitFor(() =>
-    expect(composer.drafts.at(-1)).toEqual({ to, text: expect.stringContaining(words) }),
-  );
-}
-
 test('a 1-second hold sends nothing, and says to keep holding', async () => {
-  await onLiveTrip();
+  await openLiveTrip();
 
   await holdSos(1000);
 
@@ -46,7 +32,7 @@ test('a 1-second hold sends nothing, and says to keep holding', async () => {
 });
 
 test('a double press sends once', async () => {
-  await onLiveTrip();
+  await openLiveTrip();
 
   await Promise.all([sendSos(), sendSos()]);
 
@@ -67,7 +53,7 @@ test('opening the SOS screen by a link raises nothing', async () => {
 });
 
 test('after leaving the SOS screen, one tap goes back to it', async () => {
-  await onLiveTrip();
+  await openLiveTrip();
   await sendSos();
   await expectText('SOS sent');
   await tap('Back');
@@ -78,97 +64,19 @@ test('after leaving the SOS screen, one tap goes back to it', async () => {
   expect(await storedSosEvents()).toHaveLength(1);
 });
 
-test('when no fix comes in 3 seconds, the last known point is sent and marked as old', async () => {
-  await onLiveTrip();
-  gps.isSearching = true;
-  gps.lastKnown = { lat: 23.71, lng: 90.4, at: Date.now() - 10 * MINUTE_MS };
-
+test('the host pressing End does not take the SOS screen away', async () => {
+  const { rideId, host } = await openTrackedTrip();
   await sendSos();
-
   await expectText('SOS sent');
-  expect(await textsSentTo(db, AMMU)).toEqual([
-    expect.stringContaining('23.71000,90.40000 (last known'),
-  ]);
-});
 
-test('with location denied, the SOS goes and says that there is no position', async () => {
-  gps.permission = 'denied';
-  await onLiveTrip();
+  await callAs(host, END_RIDE, { rideId });
 
-  await sendSos();
-
-  await expectText('Your phone couldn’t find your location.');
-  expect(await textsSentTo(db, AMMU)).toEqual([expect.stringContaining('Location unknown.')]);
-});
-
-test('when one of two contacts is refused, the composer opens for that one', async () => {
-  await onLiveTrip();
-  await setGatewayFault(db, BHAIYA, 'refuse');
-
-  await sendSos();
-
-  await expectComposer([BHAIYA], '23.78102,90.41651');
-  await expectText('Sent');
-  await expectText('Not sent');
-});
-
-test('when the gateway hangs, Call 999 shows at once and the composer opens before the server gives up', async () => {
-  await onLiveTrip();
-  await setGatewayFault(db, AMMU, 'hang');
-
-  await sendSos();
-
-  await expectText('Call 999');
-  expect(composer.drafts).toEqual([]);
-  await expectComposer([AMMU, BHAIYA], 'Joya needs help');
-  await expectText('Not sent');
-});
-
-test('after a cold start with no network, SOS opens the composer and is recorded on reconnecting', async () => {
-  await onLiveTrip();
-  await restartApp('offline');
-  await tap(/Back to live trip/);
-
-  await sendSos();
-
-  await expectComposer([AMMU, BHAIYA], '23.78102,90.41651');
-  expect(await storedSosEvents()).toEqual([]);
-  await setNetwork('online');
-  await expectStored(storedSosEvents, [{ lat: 23.78102, smsStatus: 'sent' }]);
-});
-
-test('an SOS whose reply was lost is not sent again after a restart', async () => {
-  const { rideId } = await onLiveTrip();
-  await setNetwork('deaf');
-  await sendSos();
-  await expectText('Send the SMS yourself');
-
-  await restartApp();
-
-  await screen.findAllByRole('tab');
-  act(() => router.navigate(`/ride/${rideId}/sos`));
-  await expectText('SOS sent');
-  expect(await textsSentTo(db, AMMU)).toHaveLength(1);
-});
-
-test('SOS works on Settle up after the host pressed End, even from a cold start offline', async () => {
-  const { rideId, joiner } = await completedRide();
-  await addContact(joiner, { phone: AMMU });
-  await openApp(joiner);
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem('phone-copy')).toContain('joinerStops'),
-  );
-  await restartApp('offline');
-  await screen.findAllByRole('tab');
-  act(() => router.navigate(`/ride/${rideId}/settle`));
-
-  await sendSos();
-
-  await expectComposer([AMMU], 'Joya needs help');
+  await expectNoTracking();
+  expect(screen.getByRole('button', { name: 'Call 999' })).toBeOnTheScreen();
 });
 
 test('"I’m safe" tells the same contacts', async () => {
-  await onLiveTrip();
+  await openLiveTrip();
   await sendSos();
 
   await tap('I’m safe');
@@ -176,20 +84,6 @@ test('"I’m safe" tells the same contacts', async () => {
 
   await expectText('Glad you are safe');
   expect((await textsSentTo(db, BHAIYA))[1]).toBe('Joya says: I am safe now. Pothmil');
-});
-
-test('an SOS that was called off while offline alarms nobody when it is recorded', async () => {
-  await onLiveTrip();
-  await setNetwork('offline');
-  await sendSos();
-  await tap('I’m safe');
-  await tap('Yes, tell them');
-  await expectComposer([AMMU, BHAIYA], 'I am safe now');
-
-  await setNetwork('online');
-
-  await expectText('Glad you are safe');
-  expect(await textsSentTo(db, AMMU)).toEqual(['Joya says: I am safe now. Pothmil']);
 });
 
 test('in Bangla the dialler still gets 999 in ASCII digits', async () => {

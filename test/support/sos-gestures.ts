@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { composer } from './devices/telephony';
 
 const JUST_OVER_TWO_SECONDS = 2100;
 
-export async function sosButton() {
+async function sosButton() {
   return (await screen.findAllByRole('button', { name: /SOS/ })).at(-1);
 }
 
@@ -16,4 +18,10 @@ export async function holdSos(ms = JUST_OVER_TWO_SECONDS) {
 /** Uses the screen reader's action, which sends at once. */
 export async function sendSos() {
   fireEvent(await sosButton(), 'accessibilityAction', { nativeEvent: { actionName: 'sendSos' } });
+}
+
+export async function expectComposer(to, words) {
+  await waitFor(() =>
+    expect(composer.drafts.at(-1)).toEqual({ to, text: expect.stringContaining(words) }),
+  );
 }

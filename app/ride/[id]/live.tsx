@@ -28,13 +28,13 @@ export default function LiveTripScreen(): ReactNode {
       <IconButton
         icon="list"
         label={t('liveTrip.details')}
-        onPress={() => router.navigate(`/ride/${rideId}`)}
+        onPress={() => router.dismissTo(`/ride/${rideId}`)}
       />
     ),
   };
 
   if (ride?.travellerIds.includes(user.id)) {
-    if (access.status === 'granted') return <LiveMap ride={ride} {...header} />;
+    if (access.status === 'ready') return <LiveMap ride={ride} {...header} />;
     return (
       <Screen {...header} footer={<TripActions ride={ride} />}>
         <LocationGate />

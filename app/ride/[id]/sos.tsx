@@ -25,7 +25,7 @@ export default function SosScreen(): ReactNode {
   const footer = (
     <>
       <ErrorBanner error={call.error} />
-      {isRaised && <SafeButton sos={sos} />}
+      {isRaised && !sos.isSafe && <SafeButton sos={sos} />}
       <Button kind="sos" icon="call" label={t('sos.call')} onPress={call.mutate} />
     </>
   );
@@ -33,8 +33,8 @@ export default function SosScreen(): ReactNode {
   return (
     <Screen title={t('sos.title')} actions={<SosButton rideId={rideId} />} footer={footer}>
       <SosStatus sos={sos} stage={stage} />
-      <SosContacts results={sos?.isSafe ? undefined : sos?.event?.contacts} />
       {ride && <EmergencyFacts ride={ride} fix={isRaised ? bestFix(sos) : undefined} />}
+      <SosContacts results={sos?.isSafe ? undefined : sos?.event?.contacts} />
     </Screen>
   );
 }

@@ -29,6 +29,10 @@ export const sos: typeof en.sos = {
       title: 'এসএমএসটি নিজে পাঠান',
       hint: 'আপনার SOS গেছে কি না নিশ্চিত হওয়া যায়নি। ফোন থেকে এসএমএস পাঠাতে ইন্টারনেট লাগে না।',
     },
+    sendingSafe: {
+      title: 'জানাচ্ছি যে আপনি নিরাপদ…',
+      hint: 'একই কন্টাক্টদের এসএমএসে জানাচ্ছি যে আপনার আর সাহায্য লাগবে না।',
+    },
     safe: {
       title: 'আপনি নিরাপদ জেনে ভালো লাগল',
       hint: 'একই কন্টাক্টদের এসএমএসে তা জানিয়ে দিয়েছি।',
@@ -48,8 +52,7 @@ export const sos: typeof en.sos = {
   tell999: '৯৯৯-কে যা বলবেন',
   noPosition: 'আপনার ফোন লোকেশন খুঁজে পায়নি।',
   safe: 'আমি নিরাপদ আছি',
-  safeTitle: 'আপনি কি এখন নিরাপদ?',
-  safeMessage: 'একই কন্টাক্টদের এসএমএসে জানাব যে আপনার আর সাহায্য লাগবে না।',
+  safeQuestion: 'কন্টাক্টদের জানাব যে আর সাহায্য লাগবে না?',
   safeConfirm: 'হ্যাঁ, জানিয়ে দিন',
 };
 
@@ -65,11 +68,13 @@ export const safetySms: typeof en.safetySms = {
 
 export const trip: typeof en.trip = {
   nextStop: 'পরের স্টপ',
-  near: '{{place}}-এর কাছে',
+  near: '{{place}} এলাকার কাছে',
   farFrom: '{{place}} থেকে {{distance}} দূরে',
   justNow: 'এইমাত্র আপডেট হয়েছে',
   minutesAgo_one: '{{count}} মিনিট আগের লোকেশন',
   minutesAgo_other: '{{count}} মিনিট আগের লোকেশন',
+  hoursAgo_one: '{{count}} ঘণ্টারও আগের লোকেশন',
+  hoursAgo_other: '{{count}} ঘণ্টারও আগের লোকেশন',
   noPosition: 'এখনো লোকেশন আসেনি',
   host: 'হোস্ট',
   vehicle: 'গাড়ি',
@@ -90,6 +95,8 @@ export const liveTrip: typeof en.liveTrip = {
   deniedTitle: 'লাইভ ট্রিপে সঠিক লোকেশন লাগবে',
   deniedReason:
     'এটা ছাড়া পরিবার ট্রিপ দেখতে পাবে না, SOS-এও আপনার লোকেশন যাবে না। তবে SOS পাঠানো যাবে।',
+  offTitle: 'ফোনের লোকেশন বন্ধ আছে',
+  switchOn: 'লোকেশন চালু করুন',
   serviceTitle: 'পথমিল লাইভ ট্রিপ',
   serviceBody: 'আপনি না নামা পর্যন্ত লোকেশন শেয়ার হচ্ছে।',
 };
@@ -160,9 +167,6 @@ export const reporting: typeof en.reporting = {
   details: 'বিস্তারিত (না দিলেও চলবে)',
   send: 'রিপোর্ট পাঠান',
   sent: 'ধন্যবাদ। একজন অপারেটর আপনার রিপোর্ট দেখবেন।',
-  discardTitle: 'রিপোর্টটি বাদ দেবেন?',
-  discardMessage: 'যা লিখেছেন তা পাঠানো হয়নি।',
-  discard: 'বাদ দিন',
 };
 
 export const refusals: typeof en.refusals = {
@@ -170,6 +174,7 @@ export const refusals: typeof en.refusals = {
   not_on_ride: 'এটা শুধু এই রাইডের যাত্রীদের জন্য।',
   link_revoked: 'লিংকটি বন্ধ করা হয়েছে। নতুন লিংকের জন্য আবার চেষ্টা করুন।',
   no_trusted_contact: 'আগে একজন বিশ্বস্ত কন্টাক্ট বেছে নিন।',
+  location_still_off: 'লোকেশন এখনো বন্ধ। ফোনের সেটিংস থেকেও চালু করতে পারেন।',
   no_sms_app: 'ফোনের এসএমএস অ্যাপ খোলা যায়নি।',
   no_dialler: 'ডায়ালার খোলা যায়নি। নিজে ৯৯৯ ডায়াল করুন।',
   report_reason_missing: 'কী হয়েছে বেছে নিন।',

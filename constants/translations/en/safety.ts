@@ -27,6 +27,10 @@ export const sos = {
       title: 'Send the SMS yourself',
       hint: 'We couldn’t confirm that your SOS went out. An SMS from your phone needs no internet.',
     },
+    sendingSafe: {
+      title: 'Telling them you are safe…',
+      hint: 'We are texting the same contacts that you no longer need help.',
+    },
     safe: {
       title: 'Glad you are safe',
       hint: 'We texted the same contacts to say so.',
@@ -46,8 +50,7 @@ export const sos = {
   tell999: 'What to tell 999',
   noPosition: 'Your phone couldn’t find your location.',
   safe: 'I’m safe',
-  safeTitle: 'Are you safe now?',
-  safeMessage: 'We’ll text the same contacts that you no longer need help.',
+  safeQuestion: 'Text your contacts that you no longer need help?',
   safeConfirm: 'Yes, tell them',
 };
 
@@ -68,6 +71,8 @@ export const trip = {
   justNow: 'Updated just now',
   minutesAgo_one: 'Updated {{count}} minute ago',
   minutesAgo_other: 'Updated {{count}} minutes ago',
+  hoursAgo_one: 'Updated over {{count}} hour ago',
+  hoursAgo_other: 'Updated over {{count}} hours ago',
   noPosition: 'No location yet',
   host: 'Host',
   vehicle: 'Vehicle',
@@ -89,6 +94,8 @@ export const liveTrip = {
   deniedTitle: 'Live trip needs your precise location',
   deniedReason:
     'Without it, your family can’t follow the trip and an SOS can’t say where you are. SOS still works.',
+  offTitle: 'Your phone’s location is off',
+  switchOn: 'Turn on location',
   serviceTitle: 'Pothmil live trip',
   serviceBody: 'Sharing your location until you get off.',
 };
@@ -159,9 +166,6 @@ export const reporting = {
   details: 'Details (optional)',
   send: 'Send report',
   sent: 'Thank you. An operator will read your report.',
-  discardTitle: 'Discard this report?',
-  discardMessage: 'What you wrote has not been sent.',
-  discard: 'Discard',
 };
 
 export const refusals = {
@@ -169,6 +173,7 @@ export const refusals = {
   not_on_ride: 'This is only for people on the ride.',
   link_revoked: 'That link was turned off. Try again for a new one.',
   no_trusted_contact: 'Choose a trusted contact first.',
+  location_still_off: 'Location is still off. You can also turn it on in the phone’s settings.',
   no_sms_app: 'This phone’s SMS app didn’t open.',
   no_dialler: 'The dialler didn’t open. Dial 999 yourself.',
   report_reason_missing: 'Choose what happened.',

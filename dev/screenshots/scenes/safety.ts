@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { EDIT_MEETING, START_RIDE } from '@/domain/calls/rides';
 import { REVOKE_TRIP_LINKS } from '@/domain/calls/safety';
 import { MINUTE_MS } from '@/domain/time';
@@ -13,6 +15,8 @@ import { raiseSos, shareTrip } from '../../seed/safety';
 import type { Scene, Stage } from '../scene';
 
 const PLATE = { en: 'Dhaka Metro GA 12-3456', bn: 'ঢাকা মেট্রো-গ ১২-৩৪৫৬' };
+const BANGLA_FONT =
+  require.resolve('@expo-google-fonts/hind-siliguri/400Regular/HindSiliguri_400Regular.ttf');
 
 async function underWay({ cast, locale }: Stage): Promise<string> {
   const rideId = await commuteUnderWay(cast, Date.now() - 4 * MINUTE_MS);
@@ -31,6 +35,18 @@ async function holdSos({ page, t, see }: Stage): Promise<void> {
   await page.mouse.down();
   await see('sos.call');
   await page.mouse.up();
+}
+
+/** The page uses the reader's own fonts. Every phone has one for Bangla, but a computer may not. */
+async function openTripPage({ open, page }: Stage, url: string): Promise<void> {
+  await open(url);
+  await page.evaluate(
+    (bytes) => {
+      document.fonts.add(new FontFace('Bangla', bytes));
+      document.body.style.fontFamily = 'system-ui, Bangla';
+    },
+    new Uint8Array(readFileSync(BANGLA_FONT)),
+  );
 }
 
 export const safetyScenes: Scene[] = [
@@ -108,6 +124,16 @@ export const safetyScenes: Scene[] = [
     },
   },
   {
+    name: 'rider-sos-calling-off',
+    as: 'nusrat',
+    async play(stage) {
+      await openMap(stage, await underWay(stage));
+      await holdSos(stage);
+      await stage.tap('sos.safe');
+      await stage.see('sos.safeQuestion');
+    },
+  },
+  {
     name: 'trip-page',
     as: null,
     isLong: true,
@@ -116,7 +142,7 @@ export const safetyScenes: Scene[] = [
       const rideId = await underWay(stage);
       await sendPing(rideId, nusrat, pinAt('Agargaon'));
       await raiseSos(rideId, nusrat);
-      await stage.open(await shareTrip(rideId, nusrat));
+      await openTripPage(stage, await shareTrip(rideId, nusrat));
     },
   },
   {
@@ -126,7 +152,7 @@ export const safetyScenes: Scene[] = [
       const rideId = await underWay(stage);
       const url = await shareTrip(rideId, stage.cast.nusrat);
       await callAs(stage.cast.nusrat, REVOKE_TRIP_LINKS, { rideId });
-      await stage.open(url);
+      await openTripPage(stage, url);
     },
   },
   {

@@ -1,5 +1,6 @@
 const mockGps = {
   permission: 'granted',
+  isSwitchedOn: true,
   isApproximate: false,
   point: null,
   /** True while it looks for a fix that never comes. */
@@ -44,6 +45,10 @@ jest.mock('expo-location', () => {
     ...jest.requireActual('expo-location'),
     getForegroundPermissionsAsync: permission,
     requestForegroundPermissionsAsync: permission,
+    hasServicesEnabledAsync: async () => mockGps.isSwitchedOn,
+    async enableNetworkProviderAsync() {
+      mockGps.isSwitchedOn = true;
+    },
     async getCurrentPositionAsync() {
       requirePermission();
       if (mockGps.isSearching) return new Promise(() => {});
@@ -56,7 +61,8 @@ jest.mock('expo-location', () => {
     },
     async startLocationUpdatesAsync(name, options) {
       requirePermission();
-      mockGps.updates = { name, options };
+      // With location switched off, Android starts nothing and says nothing.
+      mockGps.updates = mockGps.isSwitchedOn ? { name, options } : null;
     },
     async stopLocationUpdatesAsync() {
       if (!mockGps.updates) throw new Error('Task not found.');
@@ -68,6 +74,7 @@ jest.mock('expo-location', () => {
 beforeEach(() => {
   Object.assign(gps, {
     permission: 'granted',
+    isSwitchedOn: true,
     isApproximate: false,
     point: { lat: 23.78102, lng: 90.41651 },
     isSearching: false,
