@@ -6,11 +6,11 @@ import { createAccount } from '@/dev/seed/riders';
 import { DECLARE_GENDER, UPLOAD_SELFIE } from '@/domain/calls/identity';
 import { paths } from '@/domain/paths';
 
-import { asJpegBase64, noFace, oneFace, threeFaces } from '../support/photos';
+import { asJpegBase64, closeUp, noFace, oneFace, threeFaces } from '../support/photos';
 import { expectRefusal } from '../support/refusals';
 import { catchErrorLog } from '../support/server-log';
 
-const CLEAR_FACE = { score: 1, relativeBox: { width: 0.5 } };
+const CLEAR_FACE = { score: 1, box: { width: 200 } };
 
 const newcomer = () => createAccount({ verification: 'pending', selfieUrl: null });
 const profileOf = async (user) => (await db.doc(paths.user(user.id)).get()).data();
@@ -60,6 +60,7 @@ describe('the selfie check', () => {
 
   test.each([
     ['stored on its side', () => oneFace().rotate(270).withMetadata({ orientation: 6 })],
+    ['taken from very close', closeUp],
     ['in black and white', () => oneFace().toColourspace('b-w')],
   ])('a photo %s verifies', async (_, photo) => {
     const user = await newcomer();

@@ -2,7 +2,7 @@
 import { UPLOAD_SELFIE } from '@/domain/calls/identity';
 import { accountNotice } from '@/domain/notice';
 import { paths } from '@/domain/paths';
-import { DAILY_SELFIES, judgeFaces, type Selfie, type SelfieCheck } from '@/domain/selfie';
+import { DAILY_SELFIES, type Selfie, type SelfieCheck } from '@/domain/selfie';
 import type { Instant } from '@/domain/time';
 import * as logger from 'firebase-functions/logger';
 
@@ -46,10 +46,10 @@ async function queueForOperators(
   });
 }
 
-async function checkFaces(jpeg: Buffer): Promise<SelfieCheck> {
+async function tryCheck(jpeg: Buffer): Promise<SelfieCheck> {
   try {
-    const { findFaces } = await import('./find-faces');
-    return judgeFaces(await findFaces(jpeg));
+    const { checkFaces } = await import('./check-faces');
+    return await checkFaces(jpeg);
   } catch (error) {
     logger.error('The face detector failed', error);
     return 'not_checked';
@@ -85,7 +85,7 @@ export const uploadSelfie = defineAction(
     const selfie = await queueForOperators(server, user.id, jpeg, now);
     if (!selfie) return;
 
-    const isVerified = await recordCheck(server, selfie, await checkFaces(jpeg));
+    const isVerified = await recordCheck(server, selfie, await tryCheck(jpeg));
     if (!isVerified) return;
     await sendNotices(server, [accountNotice(user.id, 'selfie_verified', selfie.version, now)]);
   },
