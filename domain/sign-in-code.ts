@@ -15,6 +15,12 @@ export const DAILY_CODES_AN_ADDRESS = 1000;
 /** Bounds the SMS bill. */
 export const DAILY_CODES_IN_ALL = 50_000;
 
+/** What counts as one address. On IPv6 a subscriber picks the last four groups freely, so the first four stand for all. */
+export function networkOf(address: string): string {
+  if (address.includes('.')) return address;
+  return address.split('::')[0].split(':').slice(0, 4).join(':');
+}
+
 export const codeSchema = z
   .string()
   .overwrite(toCode)

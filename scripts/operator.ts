@@ -6,7 +6,7 @@ import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
 import { paths } from '@/domain/paths';
 import { parsePhone } from '@/domain/phone';
-import { accountOn } from '@/functions/src/console/account-on';
+import { accountOn } from '@/functions/src/users/account-on';
 
 function openDatabase(): Firestore {
   if (existsSync('.env')) process.loadEnvFile('.env');

@@ -3,7 +3,7 @@ import { nameFormSchema } from '../name';
 import { parsePhone } from '../phone';
 import { parseOrRefuse } from '../refusal';
 import { faceFault, judgeFaces } from '../selfie';
-import { digitsOfCode } from '../sign-in-code';
+import { digitsOfCode, networkOf } from '../sign-in-code';
 
 describe('what people type', () => {
   test.each([
@@ -38,6 +38,15 @@ describe('what people type', () => {
   test.each([' R ', '😀', 'R'.repeat(41)])('the name "%s" is refused', (name) => {
     expect(() => parseOrRefuse(nameFormSchema, { name })).toThrow('name_length');
   });
+});
+
+test.each([
+  ['203.0.113.7', '203.0.113.7'],
+  ['2001:db8:1:2:a:b:c:d', '2001:db8:1:2'],
+  ['2001:db8:1:2::7', '2001:db8:1:2'],
+  ['2001:db8:1::a:b', '2001:db8:1'],
+])('codes asked for from %s count against %s', (address, network) => {
+  expect(networkOf(address)).toBe(network);
 });
 
 describe('faces', () => {

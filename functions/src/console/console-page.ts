@@ -20,10 +20,7 @@ const FILES = [
 ];
 
 function securityHeaders(server: Server): Record<string, string> {
-  const origins = [
-    new URL(server.functionUrl(NAME)).origin,
-    ...(server.authOrigins ?? ['http://127.0.0.1:9099']),
-  ];
+  const origins = [new URL(server.functionUrl(NAME)).origin, ...server.authOrigins];
   const policy = [
     "default-src 'none'",
     "script-src 'self'",

@@ -3,7 +3,7 @@ import type { RiderAccount } from '@/domain/console';
 import type { User } from '@/domain/user';
 
 import { defineAction } from '../action';
-import { accountOn } from './account-on';
+import { accountOn } from '../users/account-on';
 import { suspendedNumberRef } from '../users/suspended-number';
 
 function toAccount({ id, name, verification, gender, ratingAvg, ratingCount }: User): RiderAccount {

@@ -4,8 +4,8 @@ import { Refusal } from '@/domain/refusal';
 import type { Standing } from '@/domain/user';
 
 import { defineAction } from '../action';
-import { accountOn } from './account-on';
 import { leaveUpcomingRides } from '../rides/leave-upcoming-rides';
+import { accountOn } from '../users/account-on';
 import { suspendedNumberRef } from '../users/suspended-number';
 
 export const setSuspension = defineAction(SET_SUSPENSION, async (context) => {

@@ -7,6 +7,7 @@ import {
   DAILY_CODES_AN_ADDRESS,
   DAILY_CODES_IN_ALL,
   issueCode,
+  networkOf,
   refundCode,
 } from '@/domain/sign-in-code';
 
@@ -19,7 +20,8 @@ import { codeRecordRef, hashCode, loadCodeRecord } from './code-record';
 export const requestCode = definePublicAction(
   REQUEST_CODE,
   async ({ server, request: { phone, locale }, address, now }) => {
-    await spendDailyAllowance(server, `codes from ${address}`, DAILY_CODES_AN_ADDRESS, now);
+    const network = networkOf(address);
+    await spendDailyAllowance(server, `codes from ${network}`, DAILY_CODES_AN_ADDRESS, now);
 
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const ref = codeRecordRef(server, phone);

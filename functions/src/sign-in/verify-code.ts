@@ -12,6 +12,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { definePublicAction } from '../action';
 import type { Server } from '../server';
 import { codeRecordRef, hashCode, loadCodeRecord } from './code-record';
+import { accountOn } from '../users/account-on';
 import { suspendedNumberRef } from '../users/suspended-number';
 
 async function findOrCreateUser(
@@ -20,9 +21,8 @@ async function findOrCreateUser(
   { phone, locale }: { phone: string; locale: Locale },
   now: Instant,
 ): Promise<string> {
-  const known = await tx.get(server.db.collection(paths.users).where('phone', '==', phone));
-  const live = known.docs.find((doc) => doc.get('standing') !== 'deleting');
-  if (live) return live.id;
+  const known = await accountOn(server.db, phone, tx);
+  if (known) return known.id;
 
   const suspension = await tx.get(suspendedNumberRef(server, phone));
   const user: User = {

@@ -2,7 +2,7 @@ import { paths } from '@/domain/paths';
 import type { User } from '@/domain/user';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { liveUser } from '../users/load-users';
+import { liveUser } from './load-users';
 
 /** The account that uses a number. One that is still being deleted may share it, and does not count. */
 export async function accountOn(
