@@ -26,6 +26,10 @@ export function useUser(): User {
 }
 
 export function useSaveProfile(): Mutation<ProfileChanges> {
-  const { id } = useUser();
-  return useMutation({ mutationFn: (changes: ProfileChanges) => saveProfile(id, changes) });
+  const user = useUser();
+  return useMutation({
+    mutationFn: (changes: ProfileChanges) => saveProfile(user, changes),
+    // Saves take turns, or on a slow network an earlier one could land last.
+    scope: { id: 'profile' },
+  });
 }

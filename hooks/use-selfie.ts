@@ -26,13 +26,7 @@ export function useSelfie(onSent?: () => void): SelfieTaking {
     stored('account', useUser().id, 'selfie-refusals', 0),
   );
 
-  const upload = useMutation({
-    mutationFn: uploadShot,
-    onSuccess() {
-      setShot(null);
-      onSent?.();
-    },
-  });
+  const upload = useMutation({ mutationFn: uploadShot, onSuccess: () => setShot(null) });
 
   const { mutate: capture, ...camera } = useMutation({
     mutationFn: (getShot: () => Promise<Shot | null>) => getShot(),
@@ -52,6 +46,9 @@ export function useSelfie(onSent?: () => void): SelfieTaking {
     isSending: upload.isPending,
     error: camera.error ?? upload.error,
     take: () => capture(takeShot),
-    send: upload.mutate,
+    send(chosen) {
+      camera.reset();
+      upload.mutate(chosen, { onSuccess: onSent });
+    },
   };
 }

@@ -21,10 +21,7 @@ function useCountdown(first: CodeWait): [CodeWait, (wait: CodeWait) => void] {
   const now = useNow(SECOND_MS);
   const [wait, setWait] = useState({ ...first, since: now });
   const waitMs = Math.max(0, wait.waitMs - Math.max(0, now - wait.since));
-  return [
-    { waitMs, isLocked: wait.isLocked && waitMs > 0 },
-    (next) => setWait({ ...next, since: Date.now() }),
-  ];
+  return [{ waitMs, isLocked: wait.isLocked }, (next) => setWait({ ...next, since: Date.now() })];
 }
 
 export type CodeEntry = CodeWait & {
@@ -33,6 +30,8 @@ export type CodeEntry = CodeWait & {
   isChecking: boolean;
   isResending: boolean;
   wasResent: boolean;
+  /** A lock has run out. It took the code with it, so a new one is needed. */
+  wasLocked: boolean;
   /** Takes the digits so far, and submits them once there are six. */
   type: (code: string) => void;
   submit: () => void;
@@ -62,7 +61,9 @@ export function useCodeEntry(phone: string, firstWait: CodeWait): CodeEntry {
   });
 
   return {
-    ...wait,
+    waitMs: wait.waitMs,
+    isLocked: wait.isLocked && wait.waitMs > 0,
+    wasLocked: wait.isLocked && wait.waitMs === 0,
     code,
     error: guess.error ?? resending.error,
     isChecking: guess.isPending,

@@ -13,7 +13,10 @@ export function profileSource(userId: string): Source<User | null> {
   return documentSource(paths.user(userId));
 }
 
-export async function saveProfile(userId: string, changes: ProfileChanges): Promise<void> {
-  await save({ path: paths.user(userId), update: changes });
-  if ('name' in changes || 'wallet' in changes) await callServer(REFRESH_RIDES, {});
+export async function saveProfile(user: User, changes: ProfileChanges): Promise<void> {
+  await save({ path: paths.user(user.id), update: changes });
+
+  const showsOnRides = 'name' in changes || 'wallet' in changes;
+  const mayHaveRides = user.verification === 'verified';
+  if (showsOnRides && mayHaveRides) await callServer(REFRESH_RIDES, {});
 }

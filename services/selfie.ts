@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { UPLOAD_SELFIE } from '@/domain/calls/identity';
@@ -16,19 +16,26 @@ const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 /** A photo shrunk for upload, and what the phone's own check found wrong with it. */
 export type Shot = { uri: string; jpegBase64: string; fault: FaceFault | null };
 
-async function toShot(photo: ImagePicker.ImagePickerAsset): Promise<Shot> {
-  // Measured once decoded, because a camera can report the sides of a photo before it is turned upright.
-  const upright = await ImageManipulator.manipulate(photo.uri).renderAsync();
-  const longSide = upright.width > upright.height ? 'width' : 'height';
-  const small = await ImageManipulator.manipulate(upright)
-    .resize({ [longSide]: SELFIE_MAX_SIDE_PX })
-    .renderAsync();
+/** Android 9 and older also ask for storage as the camera opens, and a no to that arrives as an error. */
+function refuseForCamera({ code }: { code?: string }): never {
+  throw new Refusal(code === 'ERR_USER_REJECTED_PERMISSIONS' ? 'camera_denied' : 'camera_failed');
+}
 
-  const { uri, base64 } = await small.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
-    base64: true,
-  });
+async function shrink(photoUri: string): Promise<ImageResult> {
+  const editor = ImageManipulator.manipulate(photoUri);
+  // Measured once decoded, because a camera can report the sides of a photo before it is turned upright.
+  const whole = await editor.renderAsync();
+  const longSide = whole.width > whole.height ? 'width' : 'height';
+  const small = await editor.resize({ [longSide]: SELFIE_MAX_SIDE_PX }).renderAsync();
+
+  // A decoded photo takes about 50 MB, which a cheap phone needs back before its camera opens again.
+  whole.release();
+  editor.release();
+  return small.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+}
+
+async function toShot(photo: ImagePicker.ImagePickerAsset): Promise<Shot> {
+  const { uri, base64 } = await shrink(photo.uri).catch(refuseForCamera);
   if (!base64) throw new Refusal('camera_failed');
   return { uri, jpegBase64: base64, fault: faceFault(await parts().faceCounter.count(uri)) };
 }
@@ -39,9 +46,7 @@ export async function takeShot(): Promise<Shot | null> {
   if (!granted) throw new Refusal('camera_denied');
 
   const cameraType = ImagePicker.CameraType.front;
-  const { assets } = await ImagePicker.launchCameraAsync({ cameraType }).catch(() => {
-    throw new Refusal('camera_failed');
-  });
+  const { assets } = await ImagePicker.launchCameraAsync({ cameraType }).catch(refuseForCamera);
   return assets ? toShot(assets[0]) : null;
 }
 

@@ -23,7 +23,13 @@ export default function ContactsScreen(): ReactNode {
       title={t('contacts.title')}
       footer={
         !isFull && (
-          <Button icon="person-add" label={t('contacts.add')} onPress={() => setAdding(true)} />
+          <Button
+            icon="person-add"
+            label={t('contacts.add')}
+            // The form needs the others, to know whether one is already trusted.
+            disabled={count === undefined}
+            onPress={() => setAdding(true)}
+          />
         )
       }
     >

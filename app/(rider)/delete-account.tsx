@@ -1,12 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionWarnings } from '@/components/settings/deletion-warnings';
 import { Banner } from '@/components/ui/banner';
 import { Column } from '@/components/ui/boxes';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmButton } from '@/components/ui/confirm-button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { DELETE_ACCOUNT } from '@/domain/calls/account';
@@ -20,7 +19,6 @@ const CONSEQUENCES = ['goes', 'rides', 'stays'] as const;
 export default function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const isTravelling = useRidesAhead().data?.some(({ phase }) => phase === 'travelling');
-  const [isConfirming, setConfirming] = useState(false);
   const deletion = useCall(DELETE_ACCOUNT);
   // When the first reply is lost, the retry finds the account already gone.
   useSignOutWhenDeleted(deletion.isSuccess || isRefusal(deletion.error, 'signed_out'));
@@ -29,11 +27,18 @@ export default function DeleteAccountScreen(): ReactNode {
     <Screen
       title={t('deleteAccount.title')}
       footer={
-        <Button
+        <ConfirmButton
           kind="destructive"
           label={t('deleteAccount.start')}
           disabled={isTravelling}
-          onPress={() => setConfirming(true)}
+          question={{
+            title: t('deleteAccount.confirmTitle'),
+            message: t('deleteAccount.confirmMessage'),
+            confirmLabel: t('deleteAccount.confirm'),
+            destructive: true,
+          }}
+          action={deletion}
+          input={{}}
         />
       }
     >
@@ -51,17 +56,6 @@ export default function DeleteAccountScreen(): ReactNode {
           </Column>
         ))}
       </Card>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('deleteAccount.confirmTitle')}
-          message={t('deleteAccount.confirmMessage')}
-          confirmLabel={t('deleteAccount.confirm')}
-          destructive
-          progress={deletion}
-          onConfirm={() => deletion.mutate({})}
-          onClose={() => setConfirming(false)}
-        />
-      )}
     </Screen>
   );
 }

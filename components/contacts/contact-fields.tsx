@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/boxes';
 import { SwitchRow } from '@/components/ui/list-row';
 import { TextField } from '@/components/ui/text-field';
-import type { ContactDetails } from '@/domain/contact';
+import type { ContactForm } from '@/hooks/use-contact-form';
 
-export function ContactFields({ control }: { control: Control<ContactDetails> }): ReactNode {
+export function ContactFields({ form }: { form: ContactForm }): ReactNode {
   const { t } = useTranslation();
+  const { control, focusPhone } = form;
   // Autofill is off, as it would offer the user's own name and number.
   return (
     <Column gap="tight">
@@ -19,6 +20,9 @@ export function ContactFields({ control }: { control: Control<ContactDetails> })
         icon="person"
         autoComplete="off"
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={focusPhone}
       />
       <TextField
         control={control}

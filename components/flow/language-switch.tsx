@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { tint } from '@/constants/palette';
 import { LANGUAGE_NAME } from '@/constants/translations';
 import { useChooseLocale, useLocale } from '@/hooks/use-locale';
 
@@ -8,5 +13,29 @@ import { useChooseLocale, useLocale } from '@/hooks/use-locale';
 export function LanguageSwitch(): ReactNode {
   const other = useLocale() === 'bn' ? 'en' : 'bn';
   const chooseLocale = useChooseLocale();
-  return <Chip icon="language" label={LANGUAGE_NAME[other]} onPress={() => chooseLocale(other)} />;
+
+  return (
+    <Tappable
+      aria-label={LANGUAGE_NAME[other]}
+      accessibilityLanguage={other}
+      onPress={() => chooseLocale(other)}
+      style={styles.chip}
+    >
+      <Icon name="language" tone="accent" size={16} />
+      <Text type="label" tone="accent" locale={other}>
+        {LANGUAGE_NAME[other]}
+      </Text>
+    </Tappable>
+  );
 }
+
+const styles = StyleSheet.create({
+  chip: {
+    ...tint('accent'),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.wide,
+    borderRadius: RADIUS.chip,
+  },
+});

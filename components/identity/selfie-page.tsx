@@ -21,29 +21,39 @@ export function SelfiePage({ isSignUp, onBack, onDone }: Props): ReactNode {
   const { selfieUrl, verification, standing } = useUser();
   const selfie = useSelfie(isSignUp ? onDone : undefined);
 
-  const isSuspended = standing === 'suspended';
-  const hasStatus = selfieUrl !== null || isSuspended;
-  const mayTake = verification !== 'verified' && !isSuspended;
-  const mayLeave = hasStatus && verification !== 'rejected' && selfie.shot === null;
+  const page = {
+    step: isSignUp ? ('selfie' as const) : undefined,
+    question: t(selfieUrl === null ? 'selfie.question' : 'selfie.newQuestion'),
+    reason: t('selfie.reason'),
+    onBack,
+  };
+  const wayOn = <Button label={t(isSignUp ? 'common.continue' : 'common.done')} onPress={onDone} />;
+
+  // The profile decides, as the verdict can arrive while the upload's own reply is late or lost.
+  if (verification === 'verified' || standing === 'suspended') {
+    return (
+      <FlowPage {...page} footer={wayOn}>
+        <VerificationBanner />
+      </FlowPage>
+    );
+  }
+
+  const showsStatus = selfieUrl !== null && selfie.shot === null;
+  const mayLeave = showsStatus && verification === 'pending';
   const isDenied = isRefusal(selfie.error, 'camera_denied');
 
   return (
     <FlowPage
-      step={isSignUp ? 'selfie' : undefined}
-      question={t(selfieUrl === null ? 'selfie.question' : 'selfie.newQuestion')}
-      reason={t('selfie.reason')}
-      onBack={onBack}
+      {...page}
       footer={
         <>
           {!isDenied && <ErrorBanner error={selfie.error} />}
-          {mayTake && <SelfieButtons selfie={selfie} isOptional={mayLeave || isDenied} />}
-          {mayLeave && (
-            <Button label={t(isSignUp ? 'common.continue' : 'common.done')} onPress={onDone} />
-          )}
+          <SelfieButtons selfie={selfie} isOptional={mayLeave || isDenied} />
+          {mayLeave && wayOn}
         </>
       }
     >
-      {hasStatus && selfie.shot === null && <VerificationBanner />}
+      {showsStatus && <VerificationBanner />}
       {isDenied ? (
         <PermissionDenied
           icon="camera"
@@ -51,7 +61,7 @@ export function SelfiePage({ isSignUp, onBack, onDone }: Props): ReactNode {
           reason={t('refusals.camera_denied')}
         />
       ) : (
-        mayTake && <SelfiePreview selfie={selfie} />
+        !mayLeave && <SelfiePreview selfie={selfie} />
       )}
     </FlowPage>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { RADIUS } from '@/constants/layout';
 import { tint } from '@/constants/palette';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { SelfieTaking } from '@/hooks/use-selfie';
@@ -23,12 +24,13 @@ export function SelfiePreview({ selfie }: { selfie: SelfieTaking }): ReactNode {
       {fault !== null && mayAskOperator && (
         <Banner tone="info" icon="person" message={t('selfie.operatorHint')} />
       )}
-      <View style={styles.frame}>
+      <View style={[styles.frame, shot && styles.wholePhoto]}>
         {shot ? (
           <Image
             source={{ uri: shot.uri }}
             alt={t('selfie.preview')}
             cachePolicy="none"
+            contentFit="contain"
             style={StyleSheet.absoluteFill}
           />
         ) : (
@@ -55,4 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: '50%',
     overflow: 'hidden',
   },
+  // A circle would hide the second face in a corner.
+  wholePhoto: { aspectRatio: 3 / 4, borderRadius: RADIUS.card },
 });

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { LanguageChoice } from '@/components/sign-in/language-choice';
 import { Sheet } from '@/components/ui/sheet';
 import { type Locale, LOCALES } from '@/domain/locale';
-import { useChooseLocale } from '@/hooks/use-locale';
+import { useChooseLocale, useLocale } from '@/hooks/use-locale';
 
 export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const current = useLocale();
   const chooseLocale = useChooseLocale();
 
   const choose = (locale: Locale): void => {
@@ -18,7 +19,12 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title={t('settings.language')} onClose={onClose}>
       {LOCALES.map((locale) => (
-        <LanguageChoice key={locale} locale={locale} onPress={() => choose(locale)} />
+        <LanguageChoice
+          key={locale}
+          locale={locale}
+          isChosen={locale === current}
+          onPress={() => choose(locale)}
+        />
       ))}
     </Sheet>
   );

@@ -2,26 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameField } from '@/components/identity/name-field';
-import { Button } from '@/components/ui/button';
-import { ErrorBanner } from '@/components/ui/error-banner';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Text } from '@/components/ui/text';
 import { useNameForm } from '@/hooks/use-name-form';
 
 export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { control, submit, isSaving, error } = useNameForm(onClose);
-  const footer = (
-    <>
-      <ErrorBanner error={error} />
-      <Button label={t('common.save')} busy={isSaving} onPress={submit} />
-    </>
-  );
+  const { control, isDirty, saving, submit } = useNameForm(onClose);
 
   return (
-    <Sheet title={t('settings.name')} onClose={onClose} footer={footer}>
+    <FormSheet
+      title={t('settings.name')}
+      isDirty={isDirty}
+      progress={saving}
+      onSave={submit}
+      onClose={onClose}
+    >
       <Text tone="muted">{t('signUp.nameReason')}</Text>
       <NameField control={control} onSubmit={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

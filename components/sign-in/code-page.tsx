@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlowPage } from '@/components/flow/flow-page';
+import { Column, Row } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { goBack } from '@/components/ui/header';
+import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { localDigits } from '@/domain/locale';
 import { toLocalPhone } from '@/domain/phone';
@@ -22,6 +26,28 @@ export function CodePage({ phone, firstWait }: Props): ReactNode {
   const entry = useCodeEntry(phone, firstWait);
   const countdown = localDigits(formatCountdown(entry.waitMs), locale);
 
+  if (entry.isLocked) {
+    return (
+      <FlowPage
+        step="code"
+        question={t('signIn.lockedTitle')}
+        reason={t('refusals.code_locked')}
+        footer={<Button kind="secondary" label={t('signIn.otherNumber')} onPress={goBack} />}
+      >
+        <Card tone="waiting">
+          <Row gap="wide">
+            <IconTile icon="lock-closed" tone="waiting" />
+            <Column fills>
+              <Text type="title" tone="waiting" role="timer">
+                {t('signIn.lockedFor', { countdown })}
+              </Text>
+            </Column>
+          </Row>
+        </Card>
+      </FlowPage>
+    );
+  }
+
   return (
     <FlowPage
       step="code"
@@ -39,22 +65,14 @@ export function CodePage({ phone, firstWait }: Props): ReactNode {
         </>
       }
     >
-      {entry.isLocked ? (
-        <Text type="title" tone="waiting" role="timer">
-          {t('signIn.lockedFor', { countdown })}
-        </Text>
-      ) : (
-        <>
-          <CodeInput value={entry.code} onChange={entry.type} />
-          <Button
-            kind="link"
-            label={entry.waitMs > 0 ? t('signIn.resendIn', { countdown }) : t('signIn.resend')}
-            busy={entry.isResending}
-            disabled={entry.waitMs > 0 || entry.isChecking}
-            onPress={entry.resend}
-          />
-        </>
-      )}
+      <CodeInput value={entry.code} onChange={entry.type} />
+      <Button
+        kind="link"
+        label={entry.waitMs > 0 ? t('signIn.resendIn', { countdown }) : t('signIn.resend')}
+        busy={entry.isResending}
+        disabled={entry.waitMs > 0 || entry.isChecking}
+        onPress={entry.resend}
+      />
     </FlowPage>
   );
 }

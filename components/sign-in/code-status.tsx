@@ -14,10 +14,7 @@ export function CodeStatus({ entry }: { entry: CodeEntry }): ReactNode {
   const message = useErrorText(error);
   useAnnouncement(message);
 
-  if (entry.isLocked) {
-    return <Banner tone="waiting" icon="lock-closed" message={t('refusals.code_locked')} />;
-  }
-  if (isRefusal(error, 'code_locked')) {
+  if (entry.wasLocked && (error === null || isRefusal(error, 'code_locked'))) {
     return <Banner tone="info" icon="lock-open" message={t('signIn.unlocked')} />;
   }
   if (message !== null) {

@@ -9,13 +9,23 @@ import { Text } from '@/components/ui/text';
 import { LANGUAGE_NAME } from '@/constants/translations';
 import type { Locale } from '@/domain/locale';
 
-type Props = { locale: Locale; onPress: () => void };
+type Props = {
+  locale: Locale;
+  /** Left out on Welcome, where nothing is chosen yet. */
+  isChosen?: boolean;
+  onPress: () => void;
+};
 
-export function LanguageChoice({ locale, onPress }: Props): ReactNode {
+export function LanguageChoice({ locale, isChosen, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Tappable aria-label={LANGUAGE_NAME[locale]} accessibilityLanguage={locale} onPress={onPress}>
-      <Card tone="accent">
+    <Tappable
+      aria-label={LANGUAGE_NAME[locale]}
+      aria-selected={isChosen}
+      accessibilityLanguage={locale}
+      onPress={onPress}
+    >
+      <Card tone={isChosen === false ? undefined : 'accent'}>
         <Row>
           <Column gap="none" fills>
             <Text type="title" tone="accent" locale={locale}>
@@ -25,7 +35,7 @@ export function LanguageChoice({ locale, onPress }: Props): ReactNode {
               {t('welcome.carryOn', { lng: locale })}
             </Text>
           </Column>
-          <Icon name="arrow-forward" tone="accent" size={24} />
+          <Icon name={isChosen ? 'checkmark-circle' : 'arrow-forward'} tone="accent" size={24} />
         </Row>
       </Card>
     </Tappable>

@@ -1,18 +1,20 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactFields } from '@/components/contacts/contact-fields';
 import { FlowPage } from '@/components/flow/flow-page';
 import { SideBySide } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorBanner } from '@/components/ui/error-banner';
-import { useContactForm } from '@/hooks/use-contact-form';
+import type { ContactForm } from '@/hooks/use-contact-form';
 
-type Props = { onBack: () => void; onDone: () => void };
+type Props = { form: ContactForm; onBack: () => void; onSkip: () => void };
 
-export function ContactStep({ onBack, onDone }: Props): ReactNode {
+export function ContactStep({ form, onBack, onSkip }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, submit, isSaving, error } = useContactForm(null, onDone);
+  const { isDirty, saving, submit } = form;
+  const [isAsking, setAsking] = useState(false);
 
   return (
     <FlowPage
@@ -22,20 +24,30 @@ export function ContactStep({ onBack, onDone }: Props): ReactNode {
       onBack={onBack}
       footer={
         <>
-          <ErrorBanner error={error} />
+          <ErrorBanner error={saving.error} />
           <SideBySide>
             <Button
               kind="secondary"
               label={t('signUp.contactLater')}
-              disabled={isSaving}
-              onPress={onDone}
+              disabled={saving.isPending}
+              onPress={isDirty ? () => setAsking(true) : onSkip}
             />
-            <Button label={t('common.save')} busy={isSaving} onPress={submit} />
+            <Button label={t('common.save')} busy={saving.isPending} onPress={submit} />
           </SideBySide>
         </>
       }
     >
-      <ContactFields control={control} />
+      <ContactFields form={form} />
+      {isAsking && (
+        <ConfirmSheet
+          title={t('common.discardTitle')}
+          message={t('common.discardMessage')}
+          confirmLabel={t('common.discard')}
+          destructive
+          onConfirm={onSkip}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </FlowPage>
   );
 }

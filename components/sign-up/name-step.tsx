@@ -10,7 +10,7 @@ import { useNameForm } from '@/hooks/use-name-form';
 
 export function NameStep({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { control, submit, isSaving, error } = useNameForm(onDone);
+  const { control, saving, submit } = useNameForm(onDone);
   const [isSigningOut, setSigningOut] = useState(false);
 
   return (
@@ -21,8 +21,8 @@ export function NameStep({ onDone }: { onDone: () => void }): ReactNode {
       onBack={null}
       footer={
         <>
-          <ErrorBanner error={error} />
-          <Button label={t('common.continue')} busy={isSaving} onPress={submit} />
+          <ErrorBanner error={saving.error} />
+          <Button label={t('common.continue')} busy={saving.isPending} onPress={submit} />
         </>
       }
     >

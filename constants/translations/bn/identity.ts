@@ -5,7 +5,7 @@ export * from './settings';
 
 export const welcome: typeof en.welcome = {
   promise: 'একই পথে একসাথে। যতটুকু যাবেন, ততটুকুরই ভাড়া।',
-  carryOn: 'বাংলায় শুরু করুন',
+  carryOn: 'বাংলায় ব্যবহার করুন',
 };
 
 export const signIn: typeof en.signIn = {
@@ -22,6 +22,8 @@ export const signIn: typeof en.signIn = {
   resend: 'নতুন কোড পাঠান',
   resendIn: '{{countdown}} পরে নতুন কোড নিতে পারবেন',
   resent: 'নতুন কোড পাঠানো হয়েছে।',
+  lockedTitle: 'একটু অপেক্ষা করুন',
+  otherNumber: 'অন্য নম্বর দিন',
   lockedFor: '{{countdown}} পরে চেষ্টা করুন',
   unlocked: 'লক খুলে গেছে। এবার নতুন কোড নিন।',
 };
@@ -43,7 +45,7 @@ export const selfie: typeof en.selfie = {
   preview: 'আপনার তোলা সেলফি',
   take: 'ক্যামেরা খুলুন',
   retake: 'আবার তুলুন',
-  send: 'এই সেলফিটাই দিন',
+  send: 'এটাই পাঠান',
   sendToOperator: 'অপারেটরের কাছে পাঠান',
   operatorHint: 'আলো কম, বা মুখ ঢাকা? পথমিলের একজন অপারেটর ছবিটি দেখে দিতে পারেন।',
   cameraDenied: 'ক্যামেরার অনুমতি নেই',
@@ -105,7 +107,8 @@ export const refusals: typeof en.refusals = {
   code_daily_limit: 'এই নম্বরে আজ ১০টি কোড গেছে। কাল আবার চেষ্টা করুন।',
   sms_failed: 'এসএমএস পাঠানো যায়নি। আবার চেষ্টা করুন।',
   name_length: '২ থেকে ৪০ অক্ষরের মধ্যে নাম লিখুন।',
-  camera_denied: 'যাচাইয়ের সেলফি তুলতে পথমিলের ক্যামেরা লাগবে। ফোনের সেটিংস থেকে অনুমতি দিন।',
+  camera_denied:
+    'যাচাইয়ের সেলফি তুলতে পথমিলের ক্যামেরা লাগবে। ফোনের সেটিংস থেকে অনুমতি দিন। পুরোনো অ্যান্ড্রয়েডে স্টোরেজের অনুমতিও লাগে।',
   camera_failed: 'ক্যামেরা থেকে ছবি পাওয়া যায়নি। আবার চেষ্টা করুন।',
   selfie_not_jpeg: 'এটা JPEG ছবি হিসেবে খোলা যায়নি। আরেকটি তুলুন।',
   selfie_too_large: 'ছবিটি ৬৪০ পিক্সেল বা ২০০ কেবির চেয়ে বড়। আরেকটি তুলুন।',

@@ -8,7 +8,7 @@ export const shell: typeof en.shell = {
   waiting: 'অপেক্ষায়',
   signOut: 'সাইন আউট',
   refresh: 'রিফ্রেশ',
-  cancel: 'বাতিল',
+  cancel: 'এখন না',
   stale: 'শেষ যা জানা ছিল তা দেখাচ্ছি, এটা পুরোনো হতে পারে।',
   turnedAwayTitle: 'এই কনসোল অপারেটরদের জন্য',
   turnedAwayHint:
@@ -141,7 +141,7 @@ export const riders: typeof en.riders = {
   rating_one: '★ {{average}}, {{count}}টি রেটিং',
   rating_other: '★ {{average}}, {{count}}টি রেটিং',
   noRatings: 'এখনো রেটিং নেই',
-  gender: 'জেন্ডার (নিজের দেওয়া তথ্য)',
+  gender: 'জেন্ডার (নিজে জানানো)',
   genders: { woman: 'নারী', man: 'পুরুষ', other: 'অন্য জেন্ডার', none: 'জানাননি' },
   changeGender: 'জেন্ডার বদলান',
   genderQuestion: 'জেন্ডার বদলে “{{gender}}” করবেন?',

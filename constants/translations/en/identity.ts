@@ -20,6 +20,8 @@ export const signIn = {
   resend: 'Send a new code',
   resendIn: 'New code in {{countdown}}',
   resent: 'A new code is on its way.',
+  lockedTitle: 'Please wait a little',
+  otherNumber: 'Use another number',
   lockedFor: 'Try again in {{countdown}}',
   unlocked: 'The lock has ended. Ask for a new code.',
 };
@@ -106,7 +108,7 @@ export const refusals = {
   sms_failed: 'We couldn’t send the SMS. Please try again.',
   name_length: 'Enter a name of 2 to 40 letters.',
   camera_denied:
-    'Pothmil needs the camera for the selfie that verifies you. Allow it in your phone’s settings.',
+    'Pothmil needs the camera for the selfie that verifies you. Allow it in your phone’s settings. An older Android needs storage too.',
   camera_failed: 'The camera didn’t give us a photo. Please try again.',
   selfie_not_jpeg: 'We couldn’t read that as a JPEG photo. Please take another.',
   selfie_too_large: 'That photo is over 640 pixels or 200 KB. Please take another.',

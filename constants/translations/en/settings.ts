@@ -58,6 +58,7 @@ export const deleteAccount = {
     'Finished rides keep their amounts, without your name. An open SOS or report is kept for operators until it is closed, and a suspension stays with your number.',
   owes: 'You still owe ৳{{amount}}. Please pay it first.',
   owed: 'Riders still owe you ৳{{amount}}. You won’t be able to collect it here.',
+  seeShares: 'See open shares',
   subscribed:
     'You will lose your subscription. Cancel it in your app store too, or the store will keep charging you.',
   start: 'Delete my account',

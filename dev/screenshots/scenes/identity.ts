@@ -53,6 +53,17 @@ export const identityScenes: Scene[] = [
   { ...visit('welcome', { path: '/', sees: 'welcome.promise' }), as: null },
   { ...visit('sign-in-phone', { path: '/phone', sees: 'signIn.sendCode' }), as: null },
   {
+    name: 'sign-in-offline',
+    as: null,
+    async play({ open, page, t, tap, see, goOffline }) {
+      await open('/phone');
+      await page.getByLabel(t('signIn.phoneLabel')).fill(NEW_NUMBER);
+      await goOffline();
+      await tap('signIn.sendCode');
+      await see('refusals.unreachable');
+    },
+  },
+  {
     name: 'sign-in-wrong-code',
     as: null,
     async play(stage) {
@@ -97,7 +108,18 @@ export const identityScenes: Scene[] = [
     profile: { verification: 'rejected', rejection: { reason: 'unclear', note: '' } },
     sees: 'verification.rejectedTitle',
   }),
+  visit('new-selfie-verified', { path: '/new-selfie', sees: 'verification.verifiedTitle' }),
   { ...visit('settings-tab', { path: '/settings', sees: 'verification.meaning' }), isLong: true },
+  visit('settings-long-name', {
+    path: '/settings',
+    profile: { name: 'Mosammat Nusrat Jahan Chowdhury Mazumdar', verification: 'rejected' },
+    sees: 'verification.states.rejected',
+  }),
+  visit('settings-sign-out', {
+    path: '/settings',
+    taps: 'settings.signOut',
+    sees: 'settings.signOutMessage',
+  }),
   visit('settings-name', { path: '/settings', taps: 'settings.name', sees: 'signUp.nameReason' }),
   visit('settings-language', {
     path: '/settings',
@@ -123,6 +145,28 @@ export const identityScenes: Scene[] = [
     taps: 'contacts.add',
     sees: 'contacts.trustedHint',
   }),
+  {
+    name: 'settings-no-contacts',
+    as: 'nusrat',
+    async play({ open, see }) {
+      await db.recursiveDelete(db.collection(paths.contacts('nusrat')));
+      await open('/contacts');
+      await see('contacts.noneTitle');
+    },
+  },
+  {
+    name: 'settings-discard-contact',
+    as: 'nusrat',
+    async play({ open, page, t, tap, see }) {
+      await open('/contacts');
+      await tap('contacts.add');
+      await page.getByLabel(t('contacts.phoneLabel')).fill('027111234');
+      await tap('common.save');
+      await tap('common.close');
+      await see('common.discardTitle');
+    },
+  },
+  visit('settings-gender-declared', { path: '/gender', sees: 'gender.fixed' }),
   visit('settings-gender', {
     path: '/gender',
     profile: { gender: null },

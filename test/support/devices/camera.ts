@@ -3,6 +3,7 @@ const mockCamera = {};
 /**
  * The phone's camera. `photo` is the JPEG, in base64, that it takes next. With `hasPendingPhoto`,
  * Android holds one from before it killed the app. `shrunkTo` is the size that the app asked for.
+ * Opening it fails with `errorCode`, if there is one.
  */
 export const camera = mockCamera;
 
@@ -11,7 +12,11 @@ jest.mock('expo-image-picker', () => {
   return {
     CameraType: { front: 'front' },
     requestCameraPermissionsAsync: async () => ({ granted: mockCamera.isAllowed }),
-    launchCameraAsync: async () => result,
+    async launchCameraAsync() {
+      const code = mockCamera.errorCode;
+      if (code) throw Object.assign(new Error('The camera did not open.'), { code });
+      return result;
+    },
     async getPendingResultAsync() {
       const pending = mockCamera.hasPendingPhoto ? result : null;
       mockCamera.hasPendingPhoto = false;
@@ -24,10 +29,12 @@ jest.mock('expo-image-manipulator', () => {
   const image = {
     width: 2448,
     height: 3264,
+    release() {},
     saveAsync: async () => ({ uri: 'file:///small.jpg', base64: mockCamera.photo }),
   };
   const context = {
     renderAsync: async () => image,
+    release() {},
     resize(size) {
       mockCamera.shrunkTo = size;
       return context;
@@ -37,5 +44,11 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 beforeEach(() => {
-  Object.assign(camera, { isAllowed: true, photo: null, hasPendingPhoto: false, shrunkTo: null });
+  Object.assign(camera, {
+    isAllowed: true,
+    errorCode: null,
+    photo: null,
+    hasPendingPhoto: false,
+    shrunkTo: null,
+  });
 });
