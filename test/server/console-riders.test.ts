@@ -21,7 +21,7 @@ import {
 } from '@/domain/calls/console';
 import { REQUEST_CODE, VERIFY_CODE } from '@/domain/calls/sign-in';
 import { paths } from '@/domain/paths';
-import { accountOn } from '@/functions/src/console/account-on';
+import { accountOn } from '@/functions/src/users/account-on';
 
 import { expectRefusal } from '../support/refusals';
 
