@@ -16,9 +16,10 @@ function onPhone({ watchPlugins, ...preset }) {
   return {
     ...preset,
     ...shared,
-    // react-native-marked's dependencies ship only as ES modules.
+    transform: { '\\.rn\\.js$': support('transform.js'), ...preset.transform },
+    // Firestore's phone build and react-native-marked's dependencies ship only as ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(marked|github-slugger|@jsamr|'),
+      pattern.replace('(?!(', '(?!(@firebase/firestore|marked|github-slugger|@jsamr|'),
     ),
     resolver: support('resolver.js'),
     testEnvironment: support('phone-environment.js'),

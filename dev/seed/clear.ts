@@ -1,6 +1,6 @@
 import { DEV_PROJECT, LOOPBACK, PORT } from '../project';
 
-/** The emulator refuses while a function's last transaction still holds a lock, so this tries again. */
+/** The emulator sometimes fails this just after a listener has gone away, so it is tried again. */
 export async function clearFirestore(triesLeft = 3): Promise<void> {
   const documents = `projects/${DEV_PROJECT.projectId}/databases/(default)/documents`;
   const url = `http://${LOOPBACK}:${PORT.firestore}/emulator/v1/${documents}`;

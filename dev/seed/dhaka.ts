@@ -16,8 +16,8 @@ const CORRIDORS: { host: string; vehicleType: VehicleType; stops: string[] }[] =
   { host: 'Arif Rahman', vehicleType: 'cng', stops: ['Mirpur 10', 'Agargaon', 'Mohakhali'] },
   { host: 'মিতু আক্তার', vehicleType: 'car', stops: ['Pallabi', 'Agargaon', 'Gulshan 2'] },
   { host: 'Sabbir Khan', vehicleType: 'taxi', stops: ['Mirpur 10', 'Farmgate', 'Motijheel'] },
-  { host: 'জাহিদ হাসান', vehicleType: 'car', stops: ['Khilkhet', 'Mohakhali', 'Shahbag'] },
-  { host: 'Priya Saha', vehicleType: 'rickshaw', stops: ['Science Lab', 'Shahbag'] },
+  { host: 'জাহিদ হাসান', vehicleType: 'car', stops: ['Khilkhet', 'Mohakhali', 'Shahbagh'] },
+  { host: 'Priya Saha', vehicleType: 'rickshaw', stops: ['Science Lab', 'Shahbagh'] },
   { host: 'Kamal Mia', vehicleType: 'cng', stops: ['Jatrabari', 'Malibagh', 'Gulshan 1'] },
 ];
 

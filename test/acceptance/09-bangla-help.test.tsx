@@ -27,11 +27,11 @@ test('Fares & Wallet shows its questions in Bangla, and the video slot says "Com
 test('an answer shows once its question is tapped', async () => {
   await openHelpInBangla();
   await tap(FARES);
-  expect(screen.queryByText('৳৭৫')).toBeNull();
+  expect(screen.queryByText('৭৫ টাকা')).toBeNull();
 
   await tap(fares.example.title);
 
-  await expectText('৳৭৫');
+  await expectText('৭৫ টাকা');
 });
 
 test('a published article that is missing in Bangla falls back to English', async () => {

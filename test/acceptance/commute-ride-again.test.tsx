@@ -1,5 +1,5 @@
-import { createTestLogins } from '@/dev/seed/logins';
 import { finishedCommute } from '@/dev/seed/commute';
+import { createTestLogins } from '@/dev/seed/logins';
 import { pinAt } from '@/dev/seed/places';
 import { postRide, storedRide } from '@/dev/seed/rides';
 import { paths } from '@/domain/paths';

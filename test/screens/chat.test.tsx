@@ -4,10 +4,9 @@ import { sendChat } from '@/dev/seed/chat';
 import { block } from '@/dev/seed/riders';
 import { bookedRide } from '@/dev/seed/rides';
 import { paths } from '@/domain/paths';
-import { stored, updateStored } from '@/services/storage';
 
 import { expectStored, expectText, scrollToEnd, tap, typeInto } from '../support/gestures';
-import { openApp } from '../support/phone';
+import { goTo, openApp, restartApp, setNetwork } from '../support/phone';
 import { storedIn } from '../support/stored';
 
 const storedMessages = () => storedIn(paths.messages);
@@ -46,16 +45,17 @@ test('a message over 500 characters is kept, with how many to remove', async () 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-test('a message that was not sent before the app closed can be sent again', async () => {
-  const { rideId, joiner } = await bookedRide();
-  const unsent = { id: 'm1', rideId, senderId: joiner.id, body: 'Two minutes' };
-  await updateStored(stored('outbox', joiner.id, 'messages', []), () => [unsent]);
-  await openApp(joiner, `/ride/${rideId}/chat`);
+test('a message that fails is kept across a restart, and can be sent again', async () => {
+  const { rideId } = await openChat();
+  await setNetwork('offline');
+  await tap('5 minutes late');
   await expectText('Not sent');
+  await restartApp();
+  await goTo(`/ride/${rideId}/chat`);
 
   await tap('Send again');
 
-  await expectStored(storedMessages, [unsent]);
+  await expectStored(storedMessages, [{ body: '5 minutes late' }]);
 });
 
 test('a message from the host arrives live, and can be reported', async () => {

@@ -79,11 +79,15 @@ export async function launchApp(user = null, parts = {}) {
   });
 }
 
+export async function goTo(href) {
+  await screen.findAllByRole('tab');
+  if (href) act(() => router.navigate(href));
+}
+
 /** Starts the app as someone who has finished signing up, and goes from Home to `href`. */
 export async function openApp(user, href = null, parts = {}) {
   await launchApp(user, parts);
-  await screen.findAllByRole('tab');
-  if (href) act(() => router.navigate(href));
+  await goTo(href);
 }
 
 export async function restartApp(networkMode = 'online') {

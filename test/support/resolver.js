@@ -1,7 +1,7 @@
 const resolveForPhone = require('@react-native/jest-preset/jest/resolver');
 
-// Firebase's phone transport needs a phone's XMLHttpRequest, so under Jest it uses its Node one.
-const NEEDS_NODE = /^(firebase|@firebase\/|jose$|uuid$)/;
+// Auth and Firestore run the builds that a phone does. The rest need their Node builds under Jest.
+const NEEDS_NODE = /^(firebase|@firebase\/(?!auth$|firestore$)|jose$|uuid$)/;
 
 module.exports = (request, options) =>
   resolveForPhone(

@@ -1,3 +1,7 @@
+import { Agent } from 'node:http';
+
+import XMLHttpRequest from 'xhr2';
+
 const mockListeners = new Set();
 const mockState = { isConnected: true };
 
@@ -35,6 +39,21 @@ export const network = {
 globalThis.fetch = (url, options) => {
   network.requests.push(String(url));
   return FETCH[network.mode](url, options);
+};
+
+/** Carries Firestore, which on a phone uses XMLHttpRequest and not `fetch`. */
+class PhoneAgent extends Agent {
+  createConnection(options, onFailure) {
+    if (network.mode === 'online') return super.createConnection(options);
+    if (network.mode !== 'hanging') onFailure(new Error('Network request failed'));
+  }
+}
+XMLHttpRequest.nodejsSet({ httpAgent: new PhoneAgent() });
+globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+  // xhr2 warns about the empty body that Firestore gives each GET.
+  send(body) {
+    super.send(body || null);
+  }
 };
 
 beforeEach(() => {
