@@ -5,6 +5,7 @@ import type { RideOffer } from '@/domain/ride-offer';
 import { SECOND_MS } from '@/domain/time';
 import { newId } from '@/services/ids';
 import { type PostAnswer, type QueuedRide, rideQueue, sendQueuedRide } from '@/services/ride-queue';
+import { within } from '@/utils/within';
 
 import type { Mutation } from './use-call';
 import { useIsOnline } from './use-is-online';
@@ -78,12 +79,9 @@ export function usePostRides(replacedId?: string): Mutation<RideOffer[], string 
       if (added.length > 1) return null;
 
       const [entry] = added;
-      const answer = await Promise.race([
-        queryClient.fetchQuery(queue.sending(entry)),
-        new Promise<PostAnswer>((resolve) => setTimeout(() => resolve('unanswered'), PATIENCE_MS)),
-      ]);
+      const answer = await within(PATIENCE_MS, queryClient.fetchQuery(queue.sending(entry)));
       if (answer === 'posted') return entry.rideId;
-      if (answer === 'unanswered') return null;
+      if (answer === null || answer === 'unanswered') return null;
 
       // The form still holds everything, and shows the reason.
       await queue.discard(entry.rideId);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DepartureField } from '@/components/offer/departure-field';
 import { FareField } from '@/components/offer/fare-field';
+import { OfferRecap } from '@/components/offer/offer-recap';
 import { VehicleFields } from '@/components/offer/vehicle-fields';
 import { ViaField } from '@/components/offer/via-field';
 import { WomenOnlySwitch } from '@/components/offer/women-only-switch';
@@ -53,10 +54,12 @@ export default function OfferScreen(): ReactNode {
   const footer = (
     <>
       <ErrorBanner error={post.error} />
-      {Object.keys(formState.errors).length > 0 && (
+      {Object.keys(formState.errors).length > 0 ? (
         <Text type="label" tone="bad" centred>
           {t('offer.checkAbove')}
         </Text>
+      ) : (
+        <OfferRecap control={control} />
       )}
       <Button
         label={t('offer.post')}

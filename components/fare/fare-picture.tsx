@@ -23,6 +23,8 @@ export function FarePicture({ ride }: { ride: Ride }): ReactNode {
   const minWidth = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
   const segments = cutSegments(toSharedRide(ride));
   const widthOf = ({ fromM, toM }: Segment): ViewStyle => ({ flex: toM - fromM, minWidth });
+  const costOf = ({ fromM, toM }: Segment): number =>
+    Math.round((ride.fareTotal * (toM - fromM)) / ride.distanceM);
   const lanes = [
     {
       riderId: ride.hostId,
@@ -89,10 +91,7 @@ export function FarePicture({ ride }: { ride: Ride }): ReactNode {
             {segments.map((segment) => (
               <View key={segment.fromM} style={[styles.cost, widthOf(segment)]}>
                 <Text type="label" centred>
-                  {formatTaka(
-                    t,
-                    Math.round((ride.fareTotal * (segment.toM - segment.fromM)) / ride.distanceM),
-                  )}
+                  {t('fare.segmentCost', { amount: costOf(segment) })}
                 </Text>
                 <Text type="caption" tone="muted" centred>
                   {t('fare.dividedBy', { people: segment.headcount })}

@@ -51,9 +51,11 @@ export function HomeRides(): ReactNode {
       ListHeaderComponent={
         <Column>
           {blocker && <RideBlocker reason={blocker} />}
-          <LoadState of={ahead} />
+          {ahead.data && <LoadState of={ahead} />}
         </Column>
       }
+      // With nothing loaded the state is tall, and must not push a waiting post out of sight.
+      ListFooterComponent={ahead.data ? null : <LoadState of={ahead} />}
       ListEmptyComponent={ahead.data && !blocker ? hint : null}
       renderSectionHeader={({ section }) => (
         <Text type="label" tone="muted" role="heading">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MomentBox } from '@/components/time/moment-box';
 import { NowOrLater } from '@/components/time/now-or-later';
+import { Column } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { suggestedDeparture } from '@/domain/commute';
@@ -26,19 +27,21 @@ export function DepartureField({ control }: Pick<OfferFormHandle, 'control'>): R
   return (
     <>
       <FieldFrame label={t('plan.when')} problem={reason ? { message: reason } : undefined}>
-        <NowOrLater
-          isNow={departAt === null}
-          onNow={() => onChange(null)}
-          onLater={() => onChange(suggestedDeparture(now))}
-        />
-        {departAt !== null && (
-          <MomentBox
-            label={t('offer.departure')}
-            value={departAt}
-            invalid={reason !== null}
-            onChange={onChange}
+        <Column>
+          <NowOrLater
+            isNow={departAt === null}
+            onNow={() => onChange(null)}
+            onLater={() => onChange(suggestedDeparture(now))}
           />
-        )}
+          {departAt !== null && (
+            <MomentBox
+              label={t('offer.departure')}
+              value={departAt}
+              invalid={reason !== null}
+              onChange={onChange}
+            />
+          )}
+        </Column>
       </FieldFrame>
       {reason === 'beyond_free_limit' && (
         <Button

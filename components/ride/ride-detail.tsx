@@ -76,8 +76,8 @@ export function RideDetail({ view, ride, seat, searched }: Props): ReactNode {
         {isHost &&
           (isBeforeStart(ride) ? <RequestList ride={ride} /> : <UnmarkedSeats ride={ride} />)}
         {meeting && <MeetingDetails ride={ride} meeting={meeting} />}
-        <StopList ride={ride} joinerStops={joinerStops} />
         <RiderList ride={ride} />
+        <StopList ride={ride} joinerStops={joinerStops} />
         {ride.status !== 'cancelled' && (
           <Section title={t('fare.title')}>
             <FarePicture ride={outlook?.shared ?? ride} />

@@ -50,5 +50,5 @@ export const FIELD_BOX: ViewStyle = {
 };
 
 const styles = StyleSheet.create({
-  under: { minHeight: 20 },
+  under: { minHeight: 24, paddingBottom: SPACE.tight },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '@/constants/layout';
+import { MIN_TOUCH, SPACE } from '@/constants/layout';
 
 import { Row } from './boxes';
 import { IconButton } from './icon-button';
@@ -41,6 +41,12 @@ export function Header({ title, onBack = goBack, actions }: HeaderProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, pointerEvents: 'box-none' },
+  header: {
+    boxSizing: 'content-box',
+    minHeight: MIN_TOUCH,
+    paddingHorizontal: SPACE.gutter,
+    paddingBottom: SPACE.gap,
+    pointerEvents: 'box-none',
+  },
   title: { flex: 1, paddingHorizontal: SPACE.tight },
 });

@@ -16,6 +16,8 @@ import { MAX_ALERTS } from '@/domain/search/alert';
 import { SOS_HOLD_MS } from '@/domain/sos';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { toAsciiDigits } from '@/domain/typed-text';
+import { formatTaka } from '@/utils/format';
+import { translator } from '@/utils/translator';
 
 import { HELP_ARTICLES } from '../help';
 
@@ -41,7 +43,9 @@ describe.each(['en', 'bn'])('in %s', (locale) => {
     const { shares, hostShare } = splitFare({ fareTotal: 300, distanceM: 10_000, legs });
 
     expect(answer('example', locale).match(/\*\*.+?\*\*/g)).toEqual(
-      [shares.you, hostShare].map((taka) => `**৳${formatNumber(taka, locale)}**`),
+      [shares.you, hostShare].map(
+        (taka) => `**${formatTaka(translator.getFixedT(locale), taka)}**`,
+      ),
     );
   });
 });

@@ -1,6 +1,7 @@
 import type { Locale } from '@/domain/locale';
 import { parts } from '@/services/parts';
 import { useSession } from '@/stores/session';
+import { HindSiliguri_700Bold } from '@expo-google-fonts/hind-siliguri/700Bold';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 
 import type { Device } from '../phone';
@@ -12,6 +13,14 @@ export const device: Device = {
   persistence: browserLocalPersistence,
   views: { MapView: SketchMap, TimePicker: SteppedTimePicker },
 };
+
+// A phone's system font has the taka sign. A computer's may not, so one family in its stack is lent it.
+document.fonts.add(
+  new FontFace('BlinkMacSystemFont', `url(${HindSiliguri_700Bold})`, {
+    unicodeRange: 'U+0980-09FF',
+    weight: '400 800',
+  }),
+);
 
 declare global {
   interface Window {

@@ -7,7 +7,9 @@ import type { Place } from '@/domain/places';
 import { useLocale } from '@/hooks/use-locale';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
+import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
+
+import { SKETCH_ROADS } from './sketch-roads';
 
 const LABEL_ROOM = { width: 110, height: 44 };
 
@@ -25,7 +27,7 @@ function placesToLabel(frame: Frame, width: number, height: number): Place[] {
   return labelled;
 }
 
-/** Stands in for the phone's map: the route and pins over the names of known places. */
+/** Stands in for the phone's map: the route and pins over a web of known places. */
 export function SketchMap({ focus, route = [], pins, covered, onPress }: MapViewProps): ReactNode {
   const locale = useLocale();
   const [{ width, height }, setSize] = useState({ width: 1, height: 1 });
@@ -46,9 +48,15 @@ export function SketchMap({ focus, route = [], pins, covered, onPress }: MapView
       }
     >
       <Svg width={width} height={height}>
-        <G fill={COLOR.muted} opacity={0.45} fontFamily={BANGLA_FONT[400]} fontSize={11}>
+        <G stroke={COLOR.raised} strokeWidth={5} strokeLinecap="round">
+          {SKETCH_ROADS.map((ends, index) => {
+            const [from, to] = ends.map(frame.toXy);
+            return <Line key={index} x1={from.x} y1={from.y} x2={to.x} y2={to.y} />;
+          })}
+        </G>
+        <G fill={COLOR.muted} opacity={0.6} fontFamily={BANGLA_FONT[400]} fontSize={11}>
           {placesToLabel(frame, width, height).map((place) => (
-            <Text key={place.id} {...frame.toXy(place)} textAnchor="middle">
+            <Text key={place.id} {...frame.toXy(place)} dy={-16} textAnchor="middle">
               {place.name[locale]}
             </Text>
           ))}

@@ -32,7 +32,7 @@ test('a time in Bangla has the part of the day and Bangla digits', () => {
 });
 
 test('taka are grouped, in the reader’s digits', () => {
-  expect([formatTaka(en, 1250), formatTaka(bn, 1250)]).toEqual(['৳1,250', '৳১,২৫০']);
+  expect([formatTaka(en, 1250), formatTaka(bn, 1250)]).toEqual(['৳1,250', '১,২৫০ টাকা']);
 });
 
 test.each([

@@ -24,7 +24,7 @@ export default function SettleScreen(): ReactNode {
 
   const footer = ride && ratableRiders(ride, user.id).length > 0 && (
     <Button
-      kind={seat?.paymentStatus === 'unpaid' ? 'secondary' : 'primary'}
+      kind={seat && seat.paymentStatus !== 'unpaid' ? 'primary' : 'secondary'}
       icon="star"
       label={t('rate.title')}
       onPress={() => router.push(`/ride/${rideId}/rate`)}

@@ -38,7 +38,8 @@ export const common: typeof en.common = {
 };
 
 export const units: typeof en.units = {
-  taka: '৳{{amount}}',
+  // Beside Bangla digits the taka sign is easily read as the digit ৮, so Bangla uses the word.
+  taka: '{{amount}} টাকা',
   metres: '{{metres}} মিটার',
   kilometres: '{{kilometres}} কিমি',
   seats_one: '{{count}}টি আসন',

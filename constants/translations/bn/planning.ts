@@ -38,10 +38,11 @@ export const offer: typeof en.offer = {
   fewerSeats: 'আসন কমান',
   moreSeats: 'আসন বাড়ান',
   crowded: 'এতে আপনি ছাড়া সাধারণত {{usual}} জন বসতে পারেন।',
-  fare: 'মোট ভাড়া (৳)',
+  fare: 'মোট ভাড়া (টাকা)',
   fareHint: 'পুরো পথের ভাড়া। আপনিসহ সবাই মিলে ভাগ করবেন।',
-  fareEstimate: '{{distance}} পথে আনুমানিক ৳{{estimate}}। আপনিসহ সবাই মিলে ভাগ করবেন।',
+  fareEstimate: '{{distance}} পথে আনুমানিক {{estimate}} টাকা। আপনিসহ সবাই মিলে ভাগ করবেন।',
   womenOnlyHint: 'যাঁরা নিজেকে নারী বলে জানিয়েছেন, শুধু তাঁরাই দেখতে ও উঠতে পারবেন।',
+  inAll: 'মোট {{amount}} টাকা',
   checkAbove: 'উপরে লাল লেখাগুলো দেখুন।',
   post: 'রাইড পোস্ট করুন',
 };

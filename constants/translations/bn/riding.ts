@@ -30,7 +30,7 @@ export const ride: typeof en.ride = {
   cashOnly: 'শুধু ক্যাশ',
   seatsLeft_one: '{{count}}টি আসন বাকি',
   seatsLeft_other: '{{count}}টি আসন বাকি',
-  atMost: 'সর্বোচ্চ ৳{{amount}}',
+  atMost: 'সর্বোচ্চ {{amount}} টাকা',
   stops: 'স্টপ',
   routeStart: 'শুরু',
   yourPickup: 'আপনার ওঠার জায়গা',
@@ -44,8 +44,9 @@ export const ride: typeof en.ride = {
 
 export const fare: typeof en.fare = {
   title: 'ভাড়া যেভাবে ভাগ হয়',
-  total: '{{distance}} পথের ভাড়া ৳{{amount}}',
-  lane: '{{who}}: {{distance}} পথে ৳{{share}}',
+  total: '{{distance}} পথের ভাড়া {{amount}} টাকা',
+  lane: '{{who}}: {{distance}} পথে {{share}} টাকা',
+  segmentCost: '{{amount}}/-',
   dividedBy: '÷ {{people}}',
   explained: 'পথের প্রতিটি অংশের ভাড়া, সেই অংশে যাঁরা থাকেন তাঁদের মধ্যে সমান ভাগ হয়।',
 };
@@ -53,8 +54,8 @@ export const fare: typeof en.fare = {
 export const hosting: typeof en.hosting = {
   requests: 'অনুরোধ',
   noRequests: 'কোনো অনুরোধ অপেক্ষায় নেই। আপনার পথের যাত্রীরা এখন রাইডটি খুঁজে পাবেন।',
-  wouldPay: 'ভাগে পড়বে প্রায় ৳{{amount}}',
-  acceptLocks: 'আসন দিলে ভাড়া ৳{{amount}}-এ স্থির হয়ে যাবে।',
+  wouldPay: 'ভাগে পড়বে প্রায় {{amount}} টাকা',
+  acceptLocks: 'আসন দিলে ভাড়া {{amount}} টাকায় স্থির হয়ে যাবে।',
   accept: 'আসন দিন',
   decline: 'না করুন',
   declineTitle: '{{name}}-কে না করবেন?',
@@ -96,7 +97,7 @@ export const hosting: typeof en.hosting = {
 export const joining: typeof en.joining = {
   request: 'আসনের অনুরোধ করুন',
   waiting: 'হোস্টের উত্তরের অপেক্ষায়।',
-  atMost: 'অন্যরা উঠলে বা না গেলে এটা বদলায়, তবে ৳{{amount}}-এর বেশি হবে না।',
+  atMost: 'অন্যরা উঠলে বা না গেলে এটা বদলায়, তবে {{amount}} টাকার বেশি হবে না।',
   withdrawRequest: 'অনুরোধ তুলে নিন',
   withdrawSeat: 'আসন ছেড়ে দিন',
   withdrawTitle: 'এই রাইডে যাবেন না?',

@@ -40,6 +40,7 @@ export const offer = {
   fareHint: 'For the whole vehicle. Everyone aboard shares it, you too.',
   fareEstimate: 'About ৳{{estimate}} for {{distance}}. Everyone aboard shares it, you too.',
   womenOnlyHint: 'Only riders who say that they are women can find or join it.',
+  inAll: '৳{{amount}} in all',
   checkAbove: 'Check what is marked in red above.',
   post: 'Post ride',
 };

@@ -44,6 +44,7 @@ export const fare = {
   title: 'How the fare is shared',
   total: '৳{{amount}} for {{distance}}',
   lane: '{{who}}: ৳{{share}} for {{distance}}',
+  segmentCost: '৳{{amount}}',
   dividedBy: '÷ {{people}}',
   explained: 'Each stretch’s cost is divided equally among those aboard for it.',
 };
