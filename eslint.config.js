@@ -45,7 +45,7 @@ const forbid = (group, message) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['**/lib/', '**/.expo/', '.cache/', 'dist/', 'screenshots/'] },
+  { ignores: ['**/lib/', '**/.expo/', '.cache/', '**/dist/', 'screenshots/'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

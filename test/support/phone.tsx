@@ -46,6 +46,9 @@ async function boot(userId, parts, networkMode = 'online') {
   const firebase = createEmulatedFirebase(LOOPBACK, inMemoryPersistence);
   if (userId) {
     await signInWithCustomToken(firebase.auth, await devServer.auth.createCustomToken(userId));
+  } else {
+    // In-memory persistence outlives the app, and would bring back the last test's user.
+    await firebase.auth.signOut();
   }
   phone.parts = { ...parts, firebase };
   if (networkMode !== 'online') await setNetwork(networkMode);
