@@ -32,13 +32,13 @@ This needs a fresh location from your phone or the host’s. Without one, or wit
   },
   cash: {
     title: 'How do I pay in cash?',
-    body: `After your drop, open **${words.common.done}** and hand the host the amount shown. Then tap **${words.common.done}**.
+    body: `After your drop, open **${words.settle.title}** and hand the host the amount shown. Then tap **${words.settle.payCash}**.
 
 The host confirms it on their phone, and your share shows as confirmed.`,
   },
   online: {
     title: 'How do I pay by bKash, Nagad or Rocket?',
-    body: `In **${words.common.done}**, choose to pay online. Copy the host’s number and the amount, and send the money from your own wallet app. Come back and enter the transaction ID.
+    body: `In **${words.settle.title}**, choose to pay online. Copy the host’s number and the amount, and send the money from your own wallet app. Come back and enter the transaction ID.
 
 If the host hasn’t given a wallet number, the ride is cash only. Pothmil never asks for your wallet’s PIN or code.`,
   },
@@ -56,11 +56,11 @@ If the host says that the money didn’t arrive, the share goes back to unpaid. 
     title: 'As a host, how do I get paid?',
     body: `You pay the driver, if there is one, and each joiner pays you. To be paid online, add a **${words.settings.wallet}** in Settings. A joiner sees it only once they owe you a share.
 
-Pothmil doesn’t check transaction IDs. Look in your own wallet before you tap **${words.common.done}**, which can’t be undone. If the money isn’t there, tap **${words.common.done}**.`,
+Pothmil doesn’t check transaction IDs. Look in your own wallet before you tap **${words.settle.received}**, which can’t be undone. If the money isn’t there, tap **${words.settle.notReceived}**.`,
   },
   notPickedUp: {
     title: 'Do I pay if I wasn’t picked up?',
-    body: `No, but say so while the ride is still under way: open it and tap **${words.common.done}**. You can do this unless the host has marked you aboard.
+    body: `No, but say so while the ride is still under way: open it and tap **${words.joining.notPickedUp}**. You can do this unless the host has marked you aboard.
 
 When a ride ends, every seat that nobody has marked counts as ridden. If you were charged unfairly, report the host from that ride.`,
   },

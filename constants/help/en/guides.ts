@@ -6,24 +6,24 @@ export const guides = {
     body: `1. On Home, tap **${words.find.title}**.
 2. Choose your pickup, your destination and when, then tap **${words.find.search}**.
 3. Open a ride. Check the host’s rating, the walk and your share.
-4. Tap **${words.common.done}**. Keep Pothmil open, or come back, for the host’s answer.
+4. Tap **${words.joining.request}**. Keep Pothmil open, or come back, for the host’s answer.
 5. Once you are accepted, agree where to meet in the ride’s chat.
 6. As you get off, tap **${words.liveTrip.dropped}** and pay your share.`,
   },
   scheduling: {
     title: 'Schedule a ride',
-    body: `1. On Home, tap **${words.common.done}**.
+    body: `1. On Home, tap **${words.offer.title}**.
 2. Choose your pickup and destination, and the places that you pass.
-3. Tap **${words.common.done}** and pick the day and time: up to 7 days ahead, or 30 with the subscription.
-4. Choose the vehicle and seats, check the fare, and tap **${words.common.done}**.
-5. Open the ride now and then, and tap **${words.common.done}** on the requests that suit you.
-6. When you set off, tap **${words.common.done}**. You can from 30 minutes before the time.`,
+3. Tap **${words.plan.later}** and pick the day and time: up to 7 days ahead, or 30 with the subscription.
+4. Choose the vehicle and seats, check the fare, and tap **${words.offer.post}**.
+5. Open the ride now and then, and tap **${words.hosting.accept}** on the requests that suit you.
+6. When you set off, tap **${words.hosting.start}**. You can from 30 minutes before the time.`,
   },
   paying: {
     title: 'Pay your share',
-    body: `1. After your drop, open the ride and tap **${words.common.done}**.
+    body: `1. After your drop, open the ride and tap **${words.settle.title}**.
 2. Check the amount. The fare picture shows who shared each stretch.
-3. For cash, hand it to the host and tap **${words.common.done}**.
+3. For cash, hand it to the host and tap **${words.settle.payCash}**.
 4. To pay online, send it to the host’s number from your wallet app, then enter the transaction ID.
 5. The host confirms it. History shows anything that you still owe.`,
   },

@@ -29,7 +29,7 @@ A selfie that the automatic check can’t pass waits for an operator. If it is r
     title: 'Why should I add the places that I pass?',
     body: `Pothmil draws your route as straight lines between your stops. It doesn’t know the roads, so people along your real road may not find you.
 
-When you offer a ride, add up to 3 places under **${words.common.done}**. From Mirpur 10 to Gulshan 1, adding Agargaon lets someone going from Shewrapara to Mohakhali find you.`,
+When you offer a ride, add up to 3 places under **${words.offer.via}**. From Mirpur 10 to Gulshan 1, adding Agargaon lets someone going from Shewrapara to Mohakhali find you.`,
   },
   seats: {
     title: 'How many seats should I offer?',
@@ -53,13 +53,13 @@ Gender is self-declared: we don’t check it against any ID. You set it once, an
   },
   rideAgain: {
     title: 'How do I take the same ride again, or go back?',
-    body: `Find your last ride on Home, or any past ride in History. **${words.common.done}** fills in the same route, and **${words.common.done}** fills it in the other way round.
+    body: `Find your last ride on Home, or any past ride in History. **${words.home.rideAgain}** fills in the same route, and **${words.home.returnTrip}** fills it in the other way round.
 
 If you hosted, check the time and post it. If you joined, search for a ride on that route.`,
   },
   repeat: {
     title: 'Can I post the whole week at once?',
-    body: `Yes. When you offer a ride for later, turn on **${words.common.done}**. Sunday to Thursday are chosen, and you can change the days.
+    body: `Yes. When you offer a ride for later, turn on **${words.offer.repeat}**. Sunday to Thursday are chosen, and you can change the days.
 
 One ride is posted for each chosen day, up to 7 days ahead, or 30 with the subscription. Cancelling one day leaves the others as they are.`,
   },
