@@ -48,7 +48,8 @@ class PhoneAgent extends Agent {
     if (network.mode !== 'hanging') onFailure(new Error('Network request failed'));
   }
 }
-XMLHttpRequest.nodejsSet({ httpAgent: new PhoneAgent() });
+const httpAgent = new PhoneAgent();
+XMLHttpRequest.nodejsSet({ httpAgent });
 globalThis.XMLHttpRequest = class extends XMLHttpRequest {
   // xhr2 warns about the empty body that Firestore gives each GET.
   send(body) {
@@ -60,3 +61,6 @@ beforeEach(() => {
   network.set('online');
   network.requests = [];
 });
+
+// A long poll can outlive its app, and would keep Jest from exiting.
+afterAll(() => httpAgent.destroy());
