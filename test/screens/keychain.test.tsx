@@ -1,4 +1,3 @@
-// The production persistence under Firebase's React Native build, which the other tests leave out.
 import { deleteApp, getApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 
@@ -6,28 +5,8 @@ import { devServer } from '@/dev/functions/dev-server';
 import { DEV_PROJECT, LOOPBACK, PORT } from '@/dev/project';
 import { createKeychainPersistence } from '@/services/keychain-persistence';
 
+import { keychain } from '../support/devices/keychain';
 import { network } from '../support/devices/network';
-
-const mockKeychain = new Map();
-
-jest.mock('firebase/auth', () => {
-  const manifest = require.resolve('@firebase/auth/package.json');
-  const build = jest.requireActual(manifest)['react-native'];
-  return jest.requireActual(manifest.replace('package.json', build));
-});
-
-jest.mock('expo-secure-store', () => {
-  const secureStore = jest.requireActual('expo-secure-store');
-  return {
-    async setItemAsync(key, value) {
-      // With no phone under it, the library only checks the key and the value.
-      await secureStore.setItemAsync(key, value);
-      mockKeychain.set(key, value);
-    },
-    getItemAsync: async (key) => mockKeychain.get(key) ?? null,
-    deleteItemAsync: async (key) => void mockKeychain.delete(key),
-  };
-});
 
 async function start() {
   const persistence = createKeychainPersistence();
@@ -45,10 +24,7 @@ async function startSignedIn() {
 
 const restart = () => deleteApp(getApp()).then(start);
 
-afterEach(async () => {
-  await deleteApp(getApp());
-  mockKeychain.clear();
-});
+afterEach(() => deleteApp(getApp()));
 
 test.each(['online', 'offline'])('a sign-in survives a restart %s', async (mode) => {
   await startSignedIn();
@@ -64,5 +40,5 @@ test('signing out leaves nothing in the keychain', async () => {
 
   await auth.signOut();
 
-  expect(mockKeychain.size).toBe(0);
+  expect(keychain.size).toBe(0);
 });

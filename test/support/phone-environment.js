@@ -1,9 +1,25 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-/** Expo replaces `fetch` with one that needs a native module. This keeps Node's, for the setup to put back. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
+    // Expo replaces `fetch` with one that needs a native module. This keeps Node's, for the setup to put back.
     this.global.nodeFetch = fetch;
+
+    for (const start of [setTimeout, setInterval]) {
+      this.global[start.name] = (...args) => {
+        const timer = start(...args);
+        this.timers.push(timer);
+        return timer;
+      };
+    }
+  }
+
+  /** react-query and Firestore set timers minutes ahead, which would keep Jest from exiting. */
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
   }
 };

@@ -2,11 +2,11 @@
 import './devices/network';
 import './devices/location';
 import './devices/camera';
+import './devices/keychain';
 import './devices/telephony';
 import './devices/time-picker';
 import 'expo-router/testing-library';
 
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -23,14 +23,6 @@ jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 jest.mock('@/routes', () => ({
   routes: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
 }));
-
-// react-query keeps unused data for minutes, and its timers must not keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
-  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
-  clearTimeout,
-  clearInterval,
-});
 
 // The first call to an emulated function has to start its process.
 configure({ asyncUtilTimeout: 20_000 });
