@@ -46,6 +46,17 @@ export function changeRide(context: RideContext, rideId: string, rule: RideRule)
   return commitRides(context, async (tx) => [await applyRule(context.server, tx, rideId, rule)]);
 }
 
+/** One transaction, as dozens side by side can time out on each other's locks and leave some rides unchanged. */
+export function changeRides(
+  context: RideContext,
+  rideIds: string[],
+  rule: RideRule,
+): Promise<void> {
+  return commitRides(context, (tx) =>
+    Promise.all(rideIds.map((rideId) => applyRule(context.server, tx, rideId, rule))),
+  );
+}
+
 export function requireHost(state: RideState, user: User | null): void {
   if (state.ride.hostId !== user?.id) throw new Refusal('not_host');
 }

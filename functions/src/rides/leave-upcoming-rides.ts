@@ -5,10 +5,9 @@ import { cancelRide } from '@/domain/ride-rules/hosting';
 import { releaseSeat } from '@/domain/ride-rules/joining';
 import type { Instant } from '@/domain/time';
 
-import { finishAll } from '../finish-all';
 import type { Server } from '../server';
 import { listOf } from '../snapshots';
-import { changeRide } from './change-ride';
+import { changeRides } from './change-ride';
 
 /** Cancels the rides that a person hosts and withdraws their seats: all of them, or those that `mustLeave` picks. */
 export async function leaveUpcomingRides(
@@ -21,13 +20,10 @@ export async function leaveUpcomingRides(
     await server.db.collection(paths.rideSummaries(userId)).where('phase', '==', 'upcoming').get(),
   );
 
-  await finishAll(
-    upcoming.filter(mustLeave).map(({ rideId }) =>
-      changeRide({ server, user: null, now }, rideId, (state) => {
-        if (!isBeforeStart(state.ride)) return state;
-        if (state.ride.hostId === userId) return cancelRide(state, now);
-        return releaseSeat(state, userId, 'withdrawn');
-      }),
-    ),
-  );
+  const rideIds = upcoming.filter(mustLeave).map(({ rideId }) => rideId);
+  await changeRides({ server, user: null, now }, rideIds, (state) => {
+    if (!isBeforeStart(state.ride)) return state;
+    if (state.ride.hostId === userId) return cancelRide(state, now);
+    return releaseSeat(state, userId, 'withdrawn');
+  });
 }

@@ -5,8 +5,7 @@ import { withSeat } from '@/domain/ride-rules/seats';
 import { riderCard } from '@/domain/user';
 
 import { defineAction } from '../action';
-import { finishAll } from '../finish-all';
-import { changeRide } from './change-ride';
+import { changeRides } from './change-ride';
 import { liveUser } from '../users/load-users';
 
 export const refreshRides = defineAction(REFRESH_RIDES, async (context) => {
@@ -25,12 +24,8 @@ export const refreshRides = defineAction(REFRESH_RIDES, async (context) => {
   const rideIds = new Set([...ahead.docs, ...unsettled.docs].map(({ id }) => id));
 
   // Every change to a ride takes its host's name and wallet afresh, so only a joiner's card needs a rule.
-  await finishAll(
-    [...rideIds].map((id) =>
-      changeRide(context, id, async (state, tx) => {
-        const rider = liveUser(await tx.get(server.db.doc(paths.user(user.id))));
-        return rider ? withSeat(state, rider.id, { rider: riderCard(rider) }) : state;
-      }),
-    ),
-  );
+  await changeRides(context, [...rideIds], async (state, tx) => {
+    const rider = liveUser(await tx.get(server.db.doc(paths.user(user.id))));
+    return rider ? withSeat(state, rider.id, { rider: riderCard(rider) }) : state;
+  });
 });
