@@ -8,7 +8,7 @@ import { finishAll } from '../finish-all';
 import type { RideContext } from '../rides/change-ride';
 import { readRide } from '../rides/read-ride';
 import type { RideChange } from '../rides/ride-documents';
-import { alertNotices } from '../search/alert-notices';
+import { sendAlertNotices } from '../search/alert-notices';
 import { trySms } from '../sms/try-sms';
 import { loadUsers } from '../users/load-users';
 import { wordsIn } from '../words';
@@ -53,7 +53,7 @@ const textCancellation: Announcement = async ({ server }, { before, after }) => 
 
 const tellSearchers: Announcement = async ({ server, now }, { before, after }) => {
   const hasOpened = after.ride.status === 'open' && before?.ride.status !== 'open';
-  if (hasOpened) await sendNotices(server, await alertNotices(server, after, now));
+  if (hasOpened) await sendAlertNotices(server, after, now);
 };
 
 /** Runs after the commit. The change stands whatever happens here, so a failure is logged and not passed to the caller. */

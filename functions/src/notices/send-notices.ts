@@ -1,4 +1,5 @@
 import { isWanted, type Notice } from '@/domain/notice';
+import type { User } from '@/domain/user';
 
 import { finishAll } from '../finish-all';
 import type { Server } from '../server';
@@ -10,6 +11,15 @@ export async function sendNotices(server: Server, notices: Notice[]): Promise<vo
     server,
     notices.map((notice) => notice.userId),
   );
+  await sendNoticesTo(server, readers, notices);
+}
+
+/** The same, for a caller that has already read the readers' profiles. */
+export async function sendNoticesTo(
+  server: Server,
+  readers: Map<string, User>,
+  notices: Notice[],
+): Promise<void> {
   const wanted = notices.filter((notice) => {
     const reader = readers.get(notice.userId);
     return reader && isWanted(notice, reader.notifications);

@@ -1,5 +1,5 @@
 import { boundsAround } from '@/domain/geo';
-import { type Notice, rideNotice } from '@/domain/notice';
+import { rideNotice } from '@/domain/notice';
 import { paths } from '@/domain/paths';
 import type { Ride, RideState } from '@/domain/ride';
 import { findSeat } from '@/domain/ride-rules/seats';
@@ -10,6 +10,7 @@ import { slotsOf } from '@/domain/search/slots';
 import type { Instant } from '@/domain/time';
 import type { Query } from 'firebase-admin/firestore';
 
+import { sendNoticesTo } from '../notices/send-notices';
 import type { Server } from '../server';
 import { listOf } from '../snapshots';
 import { loadBlockedIds } from '../users/blocks';
@@ -32,17 +33,17 @@ function alertsNear({ db }: Server, ride: Ride): Query {
 }
 
 /** One notice for each person who is waiting for a ride like this one and has not already asked to join it. */
-export async function alertNotices(
+export async function sendAlertNotices(
   server: Server,
   state: RideState,
   now: Instant,
-): Promise<Notice[]> {
+): Promise<void> {
   const { ride } = state;
   const matching = listOf<Alert>(await alertsNear(server, ride).get()).filter(
     ({ journey, userId, expiresAt }) =>
       expiresAt > now && !findSeat(state, userId) && matchJourney(ride, journey, now),
   );
-  if (matching.length === 0) return [];
+  if (matching.length === 0) return;
 
   const alertOf = new Map(matching.map((alert) => [alert.userId, alert]));
   const [users, blockedIds] = await Promise.all([
@@ -50,7 +51,7 @@ export async function alertNotices(
     loadBlockedIds(server, ride.memberIds),
   ]);
 
-  return [...alertOf].flatMap(([userId, { journey }]) => {
+  const notices = [...alertOf].flatMap(([userId, { journey }]) => {
     const user = users.get(userId);
     if (user?.standing !== 'active' || blockedIds.includes(userId) || !isOpenTo(ride, user)) {
       return [];
@@ -58,4 +59,5 @@ export async function alertNotices(
     const stretch = { pickup: journey.pickup, drop: journey.drop };
     return rideNotice(ride, { userId, kind: 'ride_appeared', stretch, dueAt: now });
   });
+  await sendNoticesTo(server, users, notices);
 }
