@@ -1,29 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import { db, devServer } from '@/dev/functions/dev-server';
 import { callAs } from '@/dev/seed/call-as';
-import { km } from '@/dev/seed/places';
-import { block, createRider } from '@/dev/seed/riders';
-import { bookedRide, postRide, takeSeat } from '@/dev/seed/rides';
+import { createRider } from '@/dev/seed/riders';
 import { DELETE_ACCOUNT } from '@/domain/calls/account';
-import { CREATE_ALERT } from '@/domain/calls/search';
-import { WITHDRAW_SEAT } from '@/domain/calls/seats';
-import { moved } from '@/domain/geo';
 import { paths } from '@/domain/paths';
 import { MAX_ALERTS } from '@/domain/search/alert';
-import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { DAY_MS } from '@/domain/time';
 import { listOf } from '@/functions/src/snapshots';
 import { sweep } from '@/functions/src/sweep/sweep';
 
+import { createAlert, WINDOW } from '../support/alerts';
 import { expectRefusal } from '../support/refusals';
-
-const WINDOW = { from: Date.now() + HOUR_MS, to: Date.now() + 2 * HOUR_MS };
-const IN_WINDOW = { departAt: WINDOW.from };
-
-function createAlert(user, { alertId = randomUUID(), ...details } = {}, now) {
-  const journey = { pickup: km(2), drop: km(6), window: WINDOW, womenOnly: false, ...details };
-  return callAs(user, CREATE_ALERT, { alertId, journey }, now);
-}
 
 async function createAllAlerts(user) {
   for (let count = 0; count < MAX_ALERTS; count++) await createAlert(user, { alertId: `${count}` });
@@ -33,237 +19,60 @@ async function storedAlerts() {
   return listOf(await db.collection(paths.alerts).get());
 }
 
-async function alertNoticesOf(user) {
-  const notices = listOf(await db.collection(paths.notices(user.id)).get());
-  return notices.filter((notice) => notice.kind === 'ride_appeared');
-}
-
-let host;
 let searcher;
 
 beforeEach(async () => {
-  const aWoman = () => createRider({ gender: 'woman' });
-  [host, searcher] = await Promise.all([aWoman(), aWoman()]);
+  searcher = await createRider();
 });
 
-describe('a ride appears', () => {
-  test('a matching ride sends one notice, with her own pickup and drop', async () => {
-    await createAlert(searcher);
+test('an eleventh alert is refused', async () => {
+  await createAllAlerts(searcher);
 
-    const rideId = await postRide(host, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toMatchObject([
-      { ride: { id: rideId }, stretch: { pickup: km(2), drop: km(6) } },
-    ]);
-  });
-
-  test('ends 999 m either side of the route still raise the alert', async () => {
-    const eastOf = (pin, east) => ({ ...pin, ...moved(pin, { east, north: 0 }) });
-    await createAlert(searcher, { pickup: eastOf(km(0), -999), drop: eastOf(km(10), 999) });
-
-    await postRide(host, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toHaveLength(1);
-  });
-
-  test("a ride at the window's last moment still raises the alert", async () => {
-    await createAlert(searcher);
-
-    await postRide(host, { departAt: WINDOW.to });
-
-    expect(await alertNoticesOf(searcher)).toHaveLength(1);
-  });
-
-  test('an alert for now is raised by a ride that leaves now', async () => {
-    await createAlert(searcher, { window: null });
-
-    await postRide(host);
-
-    expect(await alertNoticesOf(searcher)).toHaveLength(1);
-  });
-
-  test('two of her alerts that match one ride send one notice', async () => {
-    await createAlert(searcher);
-    await createAlert(searcher, { drop: km(8) });
-
-    await postRide(host, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toHaveLength(1);
-  });
-
-  test('a full ride that reopens sends one notice', async () => {
-    const { rideId, joiner } = await bookedRide({ ...IN_WINDOW, seatsTotal: 1 });
-    await createAlert(searcher);
-
-    await callAs(joiner, WITHDRAW_SEAT, { rideId });
-
-    expect(await alertNoticesOf(searcher)).toMatchObject([{ ride: { id: rideId } }]);
-  });
-
-  test('a ride that she was told of sends no second notice when it reopens', async () => {
-    await createAlert(searcher);
-    const { rideId, joiner } = await bookedRide({ ...IN_WINDOW, seatsTotal: 1 });
-
-    await callAs(joiner, WITHDRAW_SEAT, { rideId });
-
-    expect(await alertNoticesOf(searcher)).toHaveLength(1);
-  });
-
-  test('a women-only ride alerts a woman', async () => {
-    await createAlert(searcher);
-
-    await postRide(host, { ...IN_WINDOW, womenOnly: true });
-
-    expect(await alertNoticesOf(searcher)).toHaveLength(1);
-  });
+  await expectRefusal(createAlert(searcher), 'too_many_alerts');
 });
 
-describe('no notice is sent', () => {
-  test.each([
-    ['goes the other way', { ...IN_WINDOW, pins: [km(10), km(0)] }],
-    ['ends too far short of her drop', { ...IN_WINDOW, pins: [km(0), km(4)] }],
-    ['leaves just before her window', { departAt: WINDOW.from - 1 }],
-    ['leaves just after her window', { departAt: WINDOW.to + 1 }],
-  ])('for a ride that %s', async (_, offer) => {
-    await createAlert(searcher);
+test('a retry at the limit succeeds and adds nothing', async () => {
+  await createAllAlerts(searcher);
 
-    await postRide(host, offer);
+  await createAlert(searcher, { alertId: '0' });
 
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
-
-  test('for her own ride', async () => {
-    await createAlert(searcher);
-
-    await postRide(searcher, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
-
-  test('for a ride that reopens because she left it', async () => {
-    const { rideId, joiner } = await bookedRide({ ...IN_WINDOW, seatsTotal: 1 });
-    await createAlert(joiner);
-
-    await callAs(joiner, WITHDRAW_SEAT, { rideId });
-
-    expect(await alertNoticesOf(joiner)).toEqual([]);
-  });
-
-  test('for the ride of a host whom she blocked', async () => {
-    await createAlert(searcher);
-    await block(searcher, host);
-
-    await postRide(host, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
-
-  test('for the ride of a host who blocked her', async () => {
-    await createAlert(searcher);
-    await block(host, searcher);
-
-    await postRide(host, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
-
-  test('for a ride that reopens with a blocked joiner still on it', async () => {
-    const { rideId, joiner } = await bookedRide(IN_WINDOW);
-    const leaver = await createRider();
-    await takeSeat(rideId, leaver);
-    await createAlert(searcher);
-    await block(searcher, joiner);
-
-    await callAs(leaver, WITHDRAW_SEAT, { rideId });
-
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
-
-  test('to a man, for a women-only ride', async () => {
-    const man = await createRider({ gender: 'man' });
-    await createAlert(man);
-
-    await postRide(host, { ...IN_WINDOW, womenOnly: true });
-
-    expect(await alertNoticesOf(man)).toEqual([]);
-  });
-
-  test('for a ride open to everyone, when she asked for women only', async () => {
-    await createAlert(searcher, { womenOnly: true });
-
-    await postRide(host, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
-
-  test('to someone who has since been suspended', async () => {
-    await createAlert(searcher);
-    await db.doc(paths.user(searcher.id)).update({ standing: 'suspended' });
-
-    await postRide(host, IN_WINDOW);
-
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
-
-  test('once the window has ended, even before the sweep', async () => {
-    await createAlert(searcher);
-
-    await postRide(host, { departAt: WINDOW.to }, WINDOW.to + 1);
-
-    expect(await alertNoticesOf(searcher)).toEqual([]);
-  });
+  expect(await storedAlerts()).toHaveLength(MAX_ALERTS);
 });
 
-describe('keeping alerts', () => {
-  test('an eleventh alert is refused', async () => {
-    await createAllAlerts(searcher);
+test('alerts that have ended do not count towards the ten', async () => {
+  await createAllAlerts(searcher);
 
-    await expectRefusal(createAlert(searcher), 'too_many_alerts');
-  });
+  await createAlert(searcher, { window: null }, WINDOW.to);
 
-  test('a retry at the limit succeeds and adds nothing', async () => {
-    await createAllAlerts(searcher);
+  expect(await storedAlerts()).toHaveLength(MAX_ALERTS + 1);
+});
 
-    await createAlert(searcher, { alertId: '0' });
+test('a man cannot ask to be alerted to women-only rides', async () => {
+  const man = await createRider({ gender: 'man' });
 
-    expect(await storedAlerts()).toHaveLength(MAX_ALERTS);
-  });
+  await expectRefusal(createAlert(man, { womenOnly: true }), 'women_only');
+});
 
-  test('alerts that have ended do not count towards the ten', async () => {
-    await createAllAlerts(searcher);
+test('a window that has ended is refused', async () => {
+  await expectRefusal(createAlert(searcher, {}, WINDOW.to), 'window_passed');
+});
 
-    await createAlert(searcher, { window: null }, WINDOW.to);
+test('a window further off than any ride can be posted is refused', async () => {
+  await expectRefusal(createAlert(searcher, {}, WINDOW.from - 31 * DAY_MS), 'window_too_far');
+});
 
-    expect(await storedAlerts()).toHaveLength(MAX_ALERTS + 1);
-  });
+test('the sweep deletes an alert when its window ends', async () => {
+  await createAlert(searcher);
 
-  test('a man cannot ask to be alerted to women-only rides', async () => {
-    const man = await createRider({ gender: 'man' });
+  await sweep(devServer, WINDOW.to);
 
-    await expectRefusal(createAlert(man, { womenOnly: true }), 'women_only');
-  });
+  expect(await storedAlerts()).toEqual([]);
+});
 
-  test('a window that has ended is refused', async () => {
-    await expectRefusal(createAlert(searcher, {}, WINDOW.to), 'window_passed');
-  });
+test('deleting the account deletes its alerts', async () => {
+  await createAlert(searcher);
 
-  test('a window further off than any ride can be posted is refused', async () => {
-    await expectRefusal(createAlert(searcher, {}, WINDOW.from - 31 * DAY_MS), 'window_too_far');
-  });
+  await callAs(searcher, DELETE_ACCOUNT, {});
 
-  test('the sweep deletes an alert when its window ends', async () => {
-    await createAlert(searcher);
-
-    await sweep(devServer, WINDOW.to);
-
-    expect(await storedAlerts()).toEqual([]);
-  });
-
-  test('deleting the account deletes its alerts', async () => {
-    await createAlert(searcher);
-
-    await callAs(searcher, DELETE_ACCOUNT, {});
-
-    expect(await storedAlerts()).toEqual([]);
-  });
+  expect(await storedAlerts()).toEqual([]);
 });

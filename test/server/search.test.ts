@@ -3,7 +3,7 @@ import { km, pinAt } from '@/dev/seed/places';
 import { block, createRider } from '@/dev/seed/riders';
 import { bookedRide, postRide, setOff } from '@/dev/seed/rides';
 import { CANCEL_RIDE, EDIT_FARE } from '@/domain/calls/rides';
-import { PREVIEW_RIDE, SEARCH_RIDES } from '@/domain/calls/search';
+import { SEARCH_RIDES } from '@/domain/calls/search';
 import { WITHDRAW_SEAT } from '@/domain/calls/seats';
 import { formatClock, formatDate, startOfDhakaDay } from '@/domain/dhaka-time';
 import { moved } from '@/domain/geo';
@@ -235,43 +235,5 @@ describe('time', () => {
     ['window_passed', { from: DAYS_BEFORE - 2 * HOUR_MS, to: DAYS_BEFORE - HOUR_MS }],
   ])('a window is refused with %s', async (reason, window) => {
     await expectRefusal(search(searcher, { window }, DAYS_BEFORE), reason);
-  });
-});
-
-describe('preview', () => {
-  const preview = (rideId, now) => callAs(searcher, PREVIEW_RIDE, { rideId }, now);
-
-  test("a searcher sees an open ride's stops and fare", async () => {
-    const rideId = await postRide(host);
-
-    expect(await preview(rideId)).toMatchObject({ stops: [km(0), km(10)], fareTotal: 300 });
-  });
-
-  test('a full ride says that it is full', async () => {
-    const { rideId } = await bookedRide({ seatsTotal: 1 });
-
-    await expectRefusal(preview(rideId), 'ride_full');
-  });
-
-  test('an unknown ride is unavailable', async () => {
-    await expectRefusal(preview('no-such-ride'), 'ride_unavailable');
-  });
-
-  test('a blocked searcher is told no more than of an unknown ride', async () => {
-    await block(host, searcher);
-
-    await expectRefusal(preview(await postRide(host)), 'ride_unavailable');
-  });
-
-  test('a women-only ride is unavailable to anyone else', async () => {
-    const rideId = await postRide(await createRider({ gender: 'woman' }), { womenOnly: true });
-
-    await expectRefusal(preview(rideId), 'ride_unavailable');
-  });
-
-  test('a ride over 30 minutes past its departure is unavailable', async () => {
-    const rideId = await postRide(host);
-
-    await expectRefusal(preview(rideId, Date.now() + 31 * MINUTE_MS), 'ride_unavailable');
   });
 });
