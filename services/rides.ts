@@ -5,6 +5,9 @@ import type { Meeting, Ride, RideSummary, Seat } from '@/domain/ride';
 
 import { documentSource, querySource, type Source } from './sources';
 
+/** Enough to find yesterday's two rides among a day's declined and withdrawn requests. */
+const RECENT_RIDES = 8;
+
 export function rideSource(rideId: string): Source<Ride | null> {
   return documentSource(paths.ride(rideId));
 }
@@ -34,11 +37,11 @@ export function ridesAheadSource(userId: string): Source<RideSummary[]> {
   ]);
 }
 
-/** The latest `count` past rides, newest first. */
-export function pastRidesSource(userId: string, count: number): Source<RideSummary[]> {
-  return querySource(paths.rideSummaries(userId), `past-${count}`, [
+/** The latest past rides, newest first. */
+export function recentRidesSource(userId: string): Source<RideSummary[]> {
+  return querySource(paths.rideSummaries(userId), 'recent', [
     where('phase', '==', 'past'),
     orderBy('departAt', 'desc'),
-    limit(count),
+    limit(RECENT_RIDES),
   ]);
 }
