@@ -23,7 +23,11 @@ function onPhone({ watchPlugins, ...preset }) {
     ),
     resolver: support('resolver.js'),
     testEnvironment: support('phone-environment.js'),
-    setupFilesAfterEnv: [support('phone-setup.ts'), support('database-setup.ts')],
+    setupFilesAfterEnv: [
+      support('indexes/watch-app.ts'),
+      support('phone-setup.ts'),
+      support('database-setup.ts'),
+    ],
   };
 }
 
@@ -37,7 +41,7 @@ module.exports = {
       ...onNode,
       displayName: 'server',
       testMatch: ['<rootDir>/test/{server,rules,browser}/*.test.ts'],
-      setupFilesAfterEnv: [support('database-setup.ts')],
+      setupFilesAfterEnv: [support('indexes/watch-server.ts'), support('database-setup.ts')],
     },
     {
       ...onPhone(android),
