@@ -27,10 +27,6 @@ export async function storedSosEvents(): Promise<SosEvent[]> {
   return listOf(await db.collection(paths.sosEvents).orderBy('createdAt').get());
 }
 
-export async function storedIn<T>(collection: string): Promise<T[]> {
-  return listOf(await db.collection(collection).get());
-}
-
 /** The address of a new link to the rider's trip. */
 export async function shareTrip(rideId: string, rider: User, now?: Instant): Promise<string> {
   return (await callAs(rider, CREATE_TRIP_LINK, { rideId }, now)).url;

@@ -1,10 +1,10 @@
 import { block } from '@/dev/seed/riders';
 import { bookedRide } from '@/dev/seed/rides';
-import { storedIn } from '@/dev/seed/safety';
 import { paths } from '@/domain/paths';
 
 import { expectText, tap, typeInto } from '../support/gestures';
 import { openApp, setNetwork } from '../support/phone';
+import { storedIn } from '../support/stored';
 
 async function openHostMenu() {
   const scene = await bookedRide();

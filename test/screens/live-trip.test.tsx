@@ -5,15 +5,13 @@ import { callAs } from '@/dev/seed/call-as';
 import { km } from '@/dev/seed/places';
 import { bookedRide, storedSeat } from '@/dev/seed/rides';
 import { EDIT_MEETING, START_RIDE } from '@/domain/calls/rides';
-import { Refusal } from '@/domain/refusal';
 import { SECOND_MS } from '@/domain/time';
-import * as writes from '@/services/writes';
 
 import { silentCrashReporter } from '../support/crash-reporter';
 import { gps, reportFix } from '../support/devices/location';
 import { expectText, tap } from '../support/gestures';
 import { expectNoTracking, openLiveTrip, openTrackedTrip } from '../support/live-trip';
-import { openApp } from '../support/phone';
+import { openApp, setNetwork } from '../support/phone';
 
 test('a ping moves the position and gives the distance to the next stop', async () => {
   await openTrackedTrip();
@@ -40,9 +38,11 @@ test('a ping does not redraw the actions', async () => {
   expect(drawActions).toHaveBeenCalledTimes(draws);
 });
 
-test('the position still moves when no ping gets through', async () => {
+test('the position still moves with no network', async () => {
   await openTrackedTrip();
-  jest.spyOn(writes, 'save').mockRejectedValueOnce(new Refusal('unreachable'));
+  await reportFix({ ...km(1), at: Date.now() - 15 * SECOND_MS });
+  await expectText('4 km');
+  await setNetwork('offline');
 
   await reportFix(km(2));
 

@@ -4,13 +4,13 @@ import { Share } from 'react-native';
 
 import { db } from '@/dev/functions/dev-server';
 import { setGatewayFault, textsSentTo } from '@/dev/functions/sms-outbox';
-import { storedIn } from '@/dev/seed/safety';
 import { paths } from '@/domain/paths';
 
 import { composer } from '../support/devices/telephony';
 import { expectText, tap } from '../support/gestures';
 import { AMMU, openLiveTrip } from '../support/live-trip';
 import { setNetwork } from '../support/phone';
+import { storedIn } from '../support/stored';
 
 async function openShareSheet() {
   await openLiveTrip();

@@ -2,7 +2,6 @@ import { cleanup } from '@testing-library/react-native';
 
 import { callAs } from '@/dev/seed/call-as';
 import { km } from '@/dev/seed/places';
-import { storedIn } from '@/dev/seed/safety';
 import { END_RIDE } from '@/domain/calls/rides';
 import { paths } from '@/domain/paths';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -18,6 +17,7 @@ import {
   openTrackedTrip,
 } from '../support/live-trip';
 import { restartApp } from '../support/phone';
+import { storedIn } from '../support/stored';
 
 describe('starting and stopping', () => {
   test('nothing is tracked before the disclosure is accepted, even with permission', async () => {

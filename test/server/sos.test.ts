@@ -4,7 +4,7 @@ import { callAs } from '@/dev/seed/call-as';
 import { km } from '@/dev/seed/places';
 import { addContact, createRider } from '@/dev/seed/riders';
 import { askForSeat, bookedRide, completedRide, rideUnderWay, sendPing } from '@/dev/seed/rides';
-import { raiseSos, storedIn, storedSosEvents } from '@/dev/seed/safety';
+import { raiseSos, storedSosEvents } from '@/dev/seed/safety';
 import { START_RIDE } from '@/domain/calls/rides';
 import { MARK_SAFE } from '@/domain/calls/safety';
 import { DECLINE_SEAT, MARK_SEAT } from '@/domain/calls/seats';
@@ -13,6 +13,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { SENDS_A_DAY } from '@/functions/src/safety/text-contacts';
 
 import { expectRefusal } from '../support/refusals';
+import { storedIn } from '../support/stored';
 
 const AMMU = '+8801811111111';
 const BHAIYA = '+8801822222222';

@@ -41,9 +41,9 @@ async function holdSos({ page, t, see }: Stage): Promise<void> {
 async function openTripPage({ open, page }: Stage, url: string): Promise<void> {
   await open(url);
   await page.evaluate(
-    (bytes) => {
-      document.fonts.add(new FontFace('Bangla', bytes));
-      document.body.style.fontFamily = 'system-ui, Bangla';
+    async (bytes) => {
+      document.fonts.add(await new FontFace('Bangla', bytes).load());
+      document.body.style.fontFamily = 'Bangla';
     },
     new Uint8Array(readFileSync(BANGLA_FONT)),
   );
