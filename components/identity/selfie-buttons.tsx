@@ -7,11 +7,13 @@ import type { SelfieTaking } from '@/hooks/use-selfie';
 
 type Props = {
   selfie: SelfieTaking;
+  /** True when a selfie already waits on the server. */
+  isRetake: boolean;
   /** True when the page's main button is another one. */
   isOptional: boolean;
 };
 
-export function SelfieButtons({ selfie, isOptional }: Props): ReactNode {
+export function SelfieButtons({ selfie, isRetake, isOptional }: Props): ReactNode {
   const { t } = useTranslation();
   const { shot } = selfie;
   const maySend = shot !== null && (shot.fault === null || selfie.mayAskOperator);
@@ -20,7 +22,7 @@ export function SelfieButtons({ selfie, isOptional }: Props): ReactNode {
     <SideBySide>
       <Button
         kind={maySend || isOptional ? 'secondary' : 'primary'}
-        label={t(shot ? 'selfie.retake' : 'selfie.take')}
+        label={t(shot || isRetake ? 'selfie.retake' : 'selfie.take')}
         busy={selfie.isTaking}
         disabled={selfie.isSending}
         onPress={selfie.take}

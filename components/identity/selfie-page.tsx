@@ -48,7 +48,7 @@ export function SelfiePage({ isSignUp, onBack, onDone }: Props): ReactNode {
       footer={
         <>
           {!isDenied && <ErrorBanner error={selfie.error} />}
-          <SelfieButtons selfie={selfie} isOptional={mayLeave || isDenied} />
+          <SelfieButtons selfie={selfie} isRetake={mayLeave} isOptional={mayLeave || isDenied} />
           {mayLeave && wayOn}
         </>
       }

@@ -39,7 +39,7 @@ describe('the selfie', () => {
     await tap('Open camera');
 
     await expectText(/more than one face/);
-    expect(screen.queryByText(/Use this selfie|Send to an operator/)).toBeNull();
+    expect(screen.queryByText(/Use this selfie|Send anyway/)).toBeNull();
   });
 
   test('can go to an operator after three refusals', async () => {
@@ -50,7 +50,7 @@ describe('the selfie', () => {
     await tap('Take another');
     await tap('Take another');
 
-    await tap('Send to an operator');
+    await tap('Send anyway');
 
     await expectText(CONTACT_QUESTION);
     expect((await db.doc(paths.selfie(user.id)).get()).get('awaitsReview')).toBe(true);

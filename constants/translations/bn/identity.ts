@@ -46,7 +46,7 @@ export const selfie: typeof en.selfie = {
   take: 'ক্যামেরা খুলুন',
   retake: 'আবার তুলুন',
   send: 'এটাই পাঠান',
-  sendToOperator: 'অপারেটরের কাছে পাঠান',
+  sendToOperator: 'তবুও পাঠান',
   operatorHint: 'আলো কম, বা মুখ ঢাকা? পথমিলের একজন অপারেটর ছবিটি দেখে দিতে পারেন।',
   cameraDenied: 'ক্যামেরার অনুমতি নেই',
   faults: {

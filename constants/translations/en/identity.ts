@@ -44,7 +44,7 @@ export const selfie = {
   take: 'Open camera',
   retake: 'Take another',
   send: 'Use this selfie',
-  sendToOperator: 'Send to an operator',
+  sendToOperator: 'Send anyway',
   operatorHint: 'Poor light, or a face covering? A person at Pothmil can look at it instead.',
   cameraDenied: 'The camera is off',
   faults: {
