@@ -9,9 +9,8 @@ import { DECIDE_SELFIE } from '@/domain/calls/console';
 import { paths } from '@/domain/paths';
 
 import { camera } from '../support/devices/camera';
-import { network } from '../support/devices/network';
 import { expectText, expectTextToGo, tap } from '../support/gestures';
-import { launchApp, openApp } from '../support/phone';
+import { launchApp, openApp, setNetwork } from '../support/phone';
 import { asJpegBase64, noFace, oneFace } from '../support/photos';
 
 const CONTACT_QUESTION = 'Who should we alert in an emergency?';
@@ -92,9 +91,11 @@ describe('the selfie', () => {
   test('leads on when it verifies and the reply is lost', async () => {
     await launchApp(await atSelfieStep());
     await tap('Open camera');
-    network.set('deaf');
-
+    await setNetwork('deaf');
     await tap('Use this selfie');
+    await expectText(/couldn’t reach Pothmil/);
+
+    await setNetwork('online');
     await tap('Continue');
 
     await expectText(CONTACT_QUESTION);
