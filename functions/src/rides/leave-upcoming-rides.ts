@@ -7,7 +7,7 @@ import type { Instant } from '@/domain/time';
 
 import type { Server } from '../server';
 import { listOf } from '../snapshots';
-import { changeRides } from './change-ride';
+import { changeRide } from './change-ride';
 
 /** Cancels the rides that a person hosts and withdraws their seats: all of them, or those that `mustLeave` picks. */
 export async function leaveUpcomingRides(
@@ -21,9 +21,12 @@ export async function leaveUpcomingRides(
   );
 
   const rideIds = upcoming.filter(mustLeave).map(({ rideId }) => rideId);
-  await changeRides({ server, user: null, now }, rideIds, (state) => {
-    if (!isBeforeStart(state.ride)) return state;
-    if (state.ride.hostId === userId) return cancelRide(state, now);
-    return releaseSeat(state, userId, 'withdrawn');
-  });
+  // One at a time: together, the listings of a few long rides would pass a transaction's 10 MiB.
+  for (const rideId of rideIds) {
+    await changeRide({ server, user: null, now }, rideId, (state) => {
+      if (!isBeforeStart(state.ride)) return state;
+      if (state.ride.hostId === userId) return cancelRide(state, now);
+      return releaseSeat(state, userId, 'withdrawn');
+    });
+  }
 }
