@@ -3,11 +3,15 @@ import { estimateFare, MAX_FARE } from '@/domain/fare';
 import { splitFare } from '@/domain/fare-split';
 import { formatNumber } from '@/domain/locale';
 import { PING_INTERVAL_MS } from '@/domain/ping';
+import { ANSWER_WAIT_MS } from '@/domain/raised-sos';
 import { MAX_SEATS, MAX_VIA_STOPS, USUAL_SEATS } from '@/domain/ride-offer';
 import { MATCH_RADIUS_M } from '@/domain/route-match';
+import { hasOwnName, SAVED_PLACE_IDS } from '@/domain/saved-place';
 import {
   AFTER_RIDE_MS,
   DAYS_AHEAD,
+  DEPARTURE_GRACE_MS,
+  EARLY_START_MS,
   REMINDER_LEAD_MS,
   STALE_RIDE_MS,
   SUBSCRIBER_DAYS_AHEAD,
@@ -57,12 +61,16 @@ test.each([
   ['seats', `CNG: ${USUAL_SEATS.cng}`],
   ['seats', `from 1 to ${MAX_SEATS}.`],
   ['repeat', `${DAYS_AHEAD} days ahead, or ${SUBSCRIBER_DAYS_AHEAD} with`],
+  ['savedPlaces', `up to ${SAVED_PLACE_IDS.filter(hasOwnName).length} other`],
+  ['offline', `more than ${DEPARTURE_GRACE_MS / MINUTE_MS} minutes`],
+  ['scheduling', `from ${EARLY_START_MS / MINUTE_MS} minutes before`],
   ['cancelling', `${STALE_RIDE_MS / HOUR_MS} hours after`],
   ['notices', `${REMINDER_LEAD_MS / MINUTE_MS} minutes before`],
   ['whoSetsFare', `৳${estimateFare(0)} plus ৳${estimateFare(1000) - estimateFare(0)} a kilometre`],
   ['whoSetsFare', `to ৳${formatNumber(MAX_FARE, 'en')}.`],
   ['sos', `for ${SOS_HOLD_MS / SECOND_MS} seconds`],
   ['sos', `${AFTER_RIDE_MS / HOUR_MS} hours after`],
+  ['sosOffline', `within ${ANSWER_WAIT_MS / SECOND_MS} seconds`],
   ['contacts', `up to ${CONTACT_IDS.length} in`],
   ['location', `every ${PING_INTERVAL_MS / SECOND_MS} seconds`],
 ])('the answer on %s agrees with the rule: "%s"', (slug, words) => {

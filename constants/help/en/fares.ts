@@ -20,25 +20,25 @@ The fare is locked once the first seat is accepted. If the host raises it before
   },
   shareChanges: {
     title: 'Why did my share change?',
-    body: `It falls when someone else joins your part of the route, and rises if they withdraw or don’t turn up.
+    body: `It falls when someone else joins your part of the route, and rises if they withdraw, don’t turn up or get off early.
 
 Before you ask for a seat, you also see the most that you could pay: your share if you rode alone with the host. A share that you have paid never changes.`,
   },
   leavingEarly: {
     title: 'Do I pay less if I get off early?',
-    body: `Yes. Tap **${words.liveTrip.dropped}** as you get off, and your share is worked out up to that place.
+    body: `Yes. On the live trip, tap **${words.liveTrip.dropped}** as you get off, and your share is worked out up to that place. Don’t leave it for later: we count to where the vehicle is when you tap.
 
-This needs a fresh location from your phone or the host’s. Without one, or within 300 m of your booked drop, you pay for the part that you booked.`,
+This needs internet, and a fresh location from your phone or the host’s. Without them, or within 300 m of your booked drop, you pay for the part that you booked.`,
   },
   cash: {
     title: 'How do I pay in cash?',
-    body: `After your drop, open **${words.settle.title}** and hand the host the amount shown. Then tap **${words.settle.payCash}**.
+    body: `After your drop, open **${words.settle.title}** and hand the host the amount shown. Then tap **${words.settle.payCash}** and **${words.settle.cashConfirm}**.
 
-The host confirms it on their phone, and your share shows as confirmed.`,
+The host confirms it on their phone, and your share shows as confirmed. If you can’t pay yet, ask the host to mark who got on.`,
   },
   online: {
     title: 'How do I pay by bKash, Nagad or Rocket?',
-    body: `In **${words.settle.title}**, choose to pay online. Copy the host’s number and the amount, and send the money from your own wallet app. Come back and enter the transaction ID.
+    body: `In **${words.settle.title}**, tap **${words.settle.payOnline}**. Copy the host’s number and the amount, and send the money from your own wallet app. Come back, enter the transaction ID and tap **${words.settle.sent}**.
 
 If the host hasn’t given a wallet number, the ride is cash only. Pothmil never asks for your wallet’s PIN or code.`,
   },

@@ -8,7 +8,8 @@ export const guides = {
 3. Open a ride. Check the host’s rating, the walk and your share.
 4. Tap **${words.joining.request}**. Keep Pothmil open, or come back, for the host’s answer.
 5. Once you are accepted, agree where to meet in the ride’s chat.
-6. As you get off, tap **${words.liveTrip.dropped}** and pay your share.`,
+6. When the ride starts, open **${words.ride.liveTrip}** and allow location.
+7. As you get off, tap **${words.liveTrip.dropped}** and pay your share.`,
   },
   scheduling: {
     title: 'Schedule a ride',
@@ -17,14 +18,15 @@ export const guides = {
 3. Tap **${words.plan.later}** and pick the day and time: up to 7 days ahead, or 30 with the subscription.
 4. Choose the vehicle and seats, check the fare, and tap **${words.offer.post}**.
 5. Open the ride now and then, and tap **${words.hosting.accept}** on the requests that suit you.
-6. When you set off, tap **${words.hosting.start}**. You can from 30 minutes before the time.`,
+6. When you set off, tap **${words.hosting.start}**. You can from 30 minutes before the time.
+7. Mark each joiner **${words.hosting.aboard}** or **${words.hosting.noShow}**. When you arrive, tap **${words.hosting.end}**.`,
   },
   paying: {
     title: 'Pay your share',
-    body: `1. After your drop, open the ride and tap **${words.settle.title}**.
+    body: `1. **${words.settle.title}** opens when you get off. To pay later, open the ride from History.
 2. Check the amount. The fare picture shows who shared each stretch.
-3. For cash, hand it to the host and tap **${words.settle.payCash}**.
-4. To pay online, send it to the host’s number from your wallet app, then enter the transaction ID.
+3. For cash, hand it to the host, then tap **${words.settle.payCash}** and **${words.settle.cashConfirm}**.
+4. Or tap **${words.settle.payOnline}**, and send it to the host’s number from your wallet app. Enter the transaction ID and tap **${words.settle.sent}**.
 5. The host confirms it. History shows anything that you still owe.`,
   },
   subscribing: {

@@ -43,29 +43,32 @@ You can choose from 1 to 4. A full ride leaves the search results, and comes bac
   },
   womenOnly: {
     title: 'How do women-only rides work?',
-    body: `Only riders who have told us that they are women can offer, find or join one. Tell us in Settings, under **${words.gender.title}**. Then turn on **${words.plan.womenOnly}** when you search, or mark your own ride as women-only.
+    body: `Only riders who have told us that they are women can offer, find or join one. Tell us in Settings, under **${words.gender.title}**. Then turn on **${words.plan.womenOnly}** when you search or offer a ride.
 
 Gender is self-declared: we don’t check it against any ID. You set it once, and only an operator can change it. The driver of a hired vehicle may be a man.`,
   },
   savedPlaces: {
     title: 'Can I save my home and work?',
-    body: `Yes. In Settings, open **${words.settings.savedPlaces}** and set Home, Work and up to 8 other places. They come first whenever you choose a place, even with no internet.`,
+    body: `Yes. In Settings, open **${words.settings.savedPlaces}** and set Home, Work and up to 8 other places. They come first whenever you choose a place, even with no internet.
+
+Other riders see only the place, never that it is your home or work.`,
   },
   rideAgain: {
     title: 'How do I take the same ride again, or go back?',
-    body: `Find your last ride on Home, or any past ride in History. **${words.home.rideAgain}** fills in the same route, and **${words.home.returnTrip}** fills it in the other way round.
+    body: `Your latest routes are on Home, under **${words.home.commute}**. Older ones are in History.
 
-If you hosted, check the time and post it. If you joined, search for a ride on that route.`,
+- **${words.home.rideAgain}** takes the same route at the same time of day. If you hosted, check it and post. If you joined, you see the rides that match.
+- **${words.home.returnTrip}** turns the route round, leaving now. You can change the time.`,
   },
   repeat: {
     title: 'Can I post the whole week at once?',
     body: `Yes. When you offer a ride for later, turn on **${words.offer.repeat}**. Sunday to Thursday are chosen, and you can change the days.
 
-One ride is posted for each chosen day, up to 7 days ahead, or 30 with the subscription. Cancelling one day leaves the others as they are.`,
+One ride is posted for each chosen day, up to 7 days ahead, or 30 with the subscription. Cancelling one day leaves the others as they are. It doesn’t renew itself, so post again when they run out.`,
   },
   cancelling: {
     title: 'Can I cancel?',
-    body: `Yes, until the ride starts, and it costs nothing. Open the ride to give up your seat or, as the host, to cancel it.
+    body: `Yes, until the ride starts, and it costs nothing. Open the ride and tap **${words.joining.withdrawSeat}** or, as the host, **${words.hosting.cancel}**.
 
 If a host cancels, everyone with a seat gets an SMS as well as a notice. A ride that hasn’t started 2 hours after its time is cancelled by itself.`,
   },
@@ -76,7 +79,7 @@ If a host cancels, everyone with a seat gets an SMS as well as a notice. A ride 
 - The reminder, 30 minutes before you leave. Allow notifications, and open the app once after your seat is accepted, so that your phone can set it.
 - An SMS, if a ride on which you have a seat is cancelled.
 
-Requests, answers, payments and alerts arrive only while the app is open. Open it when you are waiting for one.`,
+Requests, answers, payments and alerts wait behind the bell on Home, and messages wait in the ride’s chat. Open the app when you are expecting one.`,
   },
   offline: {
     title: 'Can I post a ride with no internet?',

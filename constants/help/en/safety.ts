@@ -3,7 +3,7 @@ import { en as words } from '@/constants/translations/en';
 export const safety = {
   sos: {
     title: 'What does SOS do?',
-    body: `Hold SOS for 2 seconds. Every emergency contact gets an SMS with your name, the time and a map link, and Pothmil’s operators can see it. The app tells nobody on the ride.
+    body: `Open your ride and hold SOS for 2 seconds. Every emergency contact gets an SMS with your name, your number, the time and a map link, and Pothmil’s operators can see it. The app tells nobody on the ride.
 
 SOS doesn’t call the police. For police or an ambulance, tap **${words.sos.call}**.
 
@@ -17,9 +17,9 @@ The same happens if our SMS fails, or we don’t answer within 8 seconds. **${wo
   },
   sharing: {
     title: 'How can my family follow my trip?',
-    body: `On the live trip, tap **${words.tripLink.title}**. Text the link to your trusted contact, or send it with any app. They need no account.
+    body: `On the live trip, tap **${words.tripLink.title}**. Text the link to your trusted contact, or send it with any app. They need no account. Making the link needs internet.
 
-Anyone with the link sees where you are, the host’s name and the vehicle. Your position is hidden once you get off, and the link ends 2 hours after the ride does. To end it sooner, tap **${words.tripLink.revoke}**.`,
+Anyone with the link sees where you are, the route, the host’s name, the vehicle and any SOS of yours. Your position is hidden once you get off or the host ends the ride. The link stops working 2 hours after the ride ends. To stop it sooner, tap **${words.tripLink.revoke}**.`,
   },
   contacts: {
     title: 'What are emergency and trusted contacts?',
@@ -35,22 +35,22 @@ A trusted contact is one of them whom you also mark to get your trip link. The l
   },
   privacy: {
     title: 'What can other riders see about me?',
-    body: `Your name and rating. The host sees your pickup and drop when you ask for a seat, and other joiners see them once you are both accepted.
+    body: `Your name, rating and badge. The host sees your pickup and drop when you ask for a seat, and other joiners see them once you are both accepted. The stops and time of a ride that you offer show to anyone who finds it.
 
 Riders never see your selfie, your contacts or the number that you sign in with. If you host and have added a wallet number, joiners who owe you a share see that number.`,
   },
   location: {
     title: 'When is my location shared?',
-    body: `During a ride, your phone sends it every 15 seconds, in the background too. The people riding with you and anyone with your trip link can see it. An SOS also carries it.
+    body: `During a ride, your phone sends it every 15 seconds, in the background too. It starts only once you open Pothmil on that ride and allow location. The people riding with you and anyone with your trip link can see it. An SOS also carries it.
 
-It stops when you get off or the ride ends. We keep only the ride’s latest position, and delete it 2 hours after the end.`,
+It stops when you get off or the ride ends. We keep only your latest position, and delete it 2 hours after the end. The position in an SOS stays with that SOS.`,
   },
   report: {
     title: 'How do I block or report someone?',
     body: `Open the ride and tap the three dots beside their name.
 
 - **${words.blocking.block}** hides your rides from each other, and they aren’t told. A seat that is already booked stays until one of you gives it up.
-- **${words.reporting.report}** goes to Pothmil’s operators, who can suspend an account.
+- **${words.reporting.report}** goes to Pothmil’s operators, who can suspend an account. You can report a chat message too.
 
 A report may not be read at once. If you are in danger, call 999.`,
   },
