@@ -2,6 +2,7 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { ReceiptStatus } from '@/domain/calls/subscription';
 import type { Billing, Offer } from '@/services/billing';
+import { reportFailure } from '@/services/failures';
 import { parts } from '@/services/parts';
 
 import type { Mutation } from './use-call';
@@ -34,19 +35,17 @@ function requireBilling(): Billing {
 export function useCheckout(): Checkout {
   const { keep, send } = useReceipts();
 
-  async function redeem(receipt: string): Promise<ReceiptStatus> {
-    await keep(receipt);
-    return send(receipt);
-  }
-
   async function buy(): Promise<CheckoutOutcome> {
     const outcome = await requireBilling().purchase();
-    return outcome.status === 'success' ? redeem(outcome.receipt) : outcome.status;
+    if (outcome.status !== 'success') return outcome.status;
+    // She has paid, so a phone too full to keep the receipt must still send it.
+    await keep(outcome.receipt).catch(reportFailure);
+    return send(outcome.receipt);
   }
 
   async function restore(): Promise<CheckoutOutcome> {
     const receipt = await requireBilling().restore();
-    return receipt === null ? 'nothingToRestore' : redeem(receipt);
+    return receipt === null ? 'nothingToRestore' : send(receipt);
   }
 
   return useMutation({

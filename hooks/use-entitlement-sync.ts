@@ -17,7 +17,12 @@ const RESEND_EVERY_MS = 2 * MINUTE_MS;
 export function useEntitlementSync(): void {
   const { waiting, keep, send } = useReceipts();
 
-  const onReceipt = useEffectEvent((receipt: string) => keep(receipt).catch(reportFailure));
+  // On a phone too full to keep it, a receipt would never join those that wait.
+  const onReceipt = useEffectEvent((receipt: string) =>
+    keep(receipt)
+      .catch(() => send(receipt))
+      .catch(reportFailure),
+  );
   useEffect(() => parts().billing?.onEntitlementChange((receipt) => void onReceipt(receipt)), []);
 
   // A checkout sends its own receipt, so that the screen can show the answer.

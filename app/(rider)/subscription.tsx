@@ -7,20 +7,23 @@ import { PlanStatus } from '@/components/subscription/plan-status';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { hasSubscription } from '@/domain/user';
 import { usePlanOffer } from '@/hooks/use-billing';
+import { useNow } from '@/hooks/use-now';
 import { useUser } from '@/hooks/use-profile';
 import { formatTaka } from '@/utils/format';
 
 export default function SubscriptionScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isSubscriber, subscribedUntil } = useUser();
+  const user = useUser();
+  const now = useNow();
   const offer = usePlanOffer();
 
-  if (isSubscriber) {
+  if (hasSubscription(user, now)) {
     return (
       <PlanStatus
         headline={t('subscription.active')}
-        detail={t('subscription.paidUntil', { at: subscribedUntil })}
+        detail={t('subscription.paidUntil', { at: user.subscribedUntil })}
         note={t('subscription.howToCancel')}
       />
     );

@@ -3,12 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { devServer } from '@/dev/functions/dev-server';
 import { callAs } from '@/dev/seed/call-as';
 import { createRider } from '@/dev/seed/riders';
+import { rideUnderWay } from '@/dev/seed/rides';
 import { chargeStoreAccount, fakeBilling } from '@/dev/stand-ins/billing';
 import { useStandInChoices } from '@/dev/stand-ins/choices';
 import { REDEEM_RECEIPT } from '@/domain/calls/subscription';
 import { loadUser } from '@/functions/src/users/load-users';
+import * as storage from '@/services/storage';
 import { expectStored, expectText, tap } from '@/test/support/gestures';
-import { openApp, restartApp, setNetwork } from '@/test/support/phone';
+import { dhakaMoment } from '@/test/support/moments';
+import { goTo, openApp, restartApp, setNetwork } from '@/test/support/phone';
+import { pickMoment } from '@/test/support/planning-gestures';
 
 async function openSubscription(parts = {}) {
   const rider = await createRider();
@@ -29,6 +33,41 @@ test('the price and the renewal terms are shown before paying', async () => {
   await openSubscription();
 
   await expectText(/renews by itself at ৳149 every 30 days/);
+});
+
+test('the 7-day error leads to the subscription, and is gone after buying', async () => {
+  await openApp(await createRider(), '/offer');
+  await tap('Later', 'radio');
+  await pickMoment('Departure', dhakaMoment(8, 12));
+
+  await tap('See the subscription');
+  await tap('Subscribe');
+  await expectText('You are subscribed');
+  await tap('Back');
+
+  await expectText('Post ride');
+  expect(screen.queryByText(/up to 7 days ahead/)).toBeNull();
+});
+
+test('a plan past its end date has lapsed, even before the sweep says so', async () => {
+  await openApp(await createRider({ isSubscriber: true, subscribedUntil: Date.now() }));
+  await expectText('Advertisement');
+
+  await goTo('/subscription');
+
+  await expectText('Subscribe');
+});
+
+test.each([
+  ['live', 'Share trip'],
+  ['sos', 'Call 999'],
+])('a ride’s %s screen has no ad', async (page, words) => {
+  const { rideId, joiner } = await rideUnderWay();
+
+  await openApp(joiner, `/ride/${rideId}/${page}`);
+
+  await expectText(words);
+  expect(screen.queryByText('Advertisement')).toBeNull();
 });
 
 test('with no store, the plan is not on sale', async () => {
@@ -110,6 +149,30 @@ describe('a paid receipt that could not be sent', () => {
   });
 });
 
+describe('on a phone whose storage is full', () => {
+  let write;
+  beforeEach(async () => {
+    await openSubscription();
+    write = jest.spyOn(storage, 'updateStored').mockRejectedValue(new Error('SQLITE_FULL'));
+  });
+  afterEach(() => write.mockRestore());
+
+  test('a purchase starts the plan', async () => {
+    await tap('Subscribe');
+
+    await expectText('You are subscribed');
+  });
+
+  test('a payment that the store completes later starts the plan', async () => {
+    useStandInChoices.setState({ purchase: 'pending' });
+    await fakeBilling.purchase();
+
+    chargeStoreAccount();
+
+    await expectText('You are subscribed');
+  });
+});
+
 describe('restoring', () => {
   test('brings back what the store account has bought', async () => {
     await fakeBilling.purchase();
@@ -118,6 +181,16 @@ describe('restoring', () => {
     await tap('Restore purchases');
 
     await expectText('You are subscribed');
+  });
+
+  test('says when the store is still waiting to be paid', async () => {
+    useStandInChoices.setState({ purchase: 'pending' });
+    await fakeBilling.purchase();
+    await openSubscription();
+
+    await tap('Restore purchases');
+
+    await expectText(/waiting for your payment/);
   });
 
   test('says when nothing was bought', async () => {
