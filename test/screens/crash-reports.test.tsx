@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { recordError, setAttribute } from '@react-native-firebase/crashlytics';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createRider } from '@/dev/seed/riders';
 import { Refusal } from '@/domain/refusal';
@@ -65,6 +66,14 @@ describe('a screen that crashes', () => {
 
     await expectTextToGo('This screen stopped working');
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  test('still lets her call 999', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+    await tap('Call 999');
+
+    await waitFor(() => expect(openURL).toHaveBeenCalledWith('tel:999'));
   });
 });
 
