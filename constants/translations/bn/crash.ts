@@ -3,5 +3,5 @@ import type * as en from '../en/crash';
 export const crash: typeof en.crash = {
   title: 'এই পাতায় একটা সমস্যা হয়েছে',
   hint: 'ভুলটা আমাদের। আপনার রাইড আর টাকার হিসাব যেমন ছিল তেমনই আছে।',
-  goHome: 'হোমে ফিরে যান',
+  goHome: 'হোমে ফিরুন',
 };

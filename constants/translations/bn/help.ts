@@ -1,7 +1,7 @@
 import type * as en from '../en/help';
 
 export const help: typeof en.help = {
-  intro: 'কী নিয়ে জানতে চান? সব উত্তর ইন্টারনেট ছাড়াও পড়া যায়।',
+  intro: 'সব উত্তর ইন্টারনেট ছাড়াও পড়া যায়।',
   topics: {
     rides: { title: 'রাইড ও পথের মিল', detail: 'রাইড খোঁজা, দেওয়া, রোজকার যাতায়াত' },
     fares: { title: 'ভাড়া ও ওয়ালেট', detail: 'আপনার ভাগ, ক্যাশ, অনলাইন পেমেন্ট' },

@@ -1,5 +1,5 @@
 export const help = {
-  intro: 'Pick a topic. Every answer opens without internet.',
+  intro: 'Every answer opens without internet.',
   topics: {
     rides: { title: 'Rides & Matching', detail: 'Finding, offering and your daily commute' },
     fares: { title: 'Fares & Wallet', detail: 'Your share, cash and online payment' },

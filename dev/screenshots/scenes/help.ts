@@ -1,6 +1,8 @@
 import { HELP_ARTICLES } from '@/constants/help';
 import { articlesIn, type HelpTopic } from '@/domain/help';
+import { paths } from '@/domain/paths';
 
+import { db } from '../../functions/dev-server';
 import type { Scene } from '../scene';
 
 function topicScene(topic: HelpTopic, openSlug: string): Scene {
@@ -49,11 +51,30 @@ export const helpScenes: Scene[] = [
     },
   },
   {
+    name: 'subscription-nothing-to-restore',
+    as: 'nusrat',
+    async play({ open, see, tap }) {
+      await open('/subscription');
+      await tap('subscription.restore');
+      await see('subscription.outcomes.nothingToRestore');
+    },
+  },
+  {
     name: 'subscription-active',
     as: 'farhana',
     async play({ open, see }) {
       await open('/subscription');
       await see('subscription.active');
+    },
+  },
+  {
+    name: 'crash',
+    as: 'nusrat',
+    async play({ open, see, locale }) {
+      // React cannot draw an object as a title.
+      await db.collection(paths.helpArticles).add({ ...HELP_ARTICLES[0], locale, title: {} });
+      await open('/help/rides');
+      await see('crash.title');
     },
   },
 ];
