@@ -1,9 +1,14 @@
+import type { z } from 'zod';
+
 import { quoteShare, type ShareQuote, toSharedRide } from './fare';
 import { splitFare } from './fare-split';
-import type { Stretch } from './point';
+import { stretchSchema } from './pin';
+import type { Point, Stretch } from './point';
+import { because } from './refusal';
 import type { Joiner, Ride, Seat, Stop } from './ride';
 import { isBeforeStart, sharesFare } from './ride-rules/allowed';
-import { matchRoute } from './route-match';
+import { positionOnRoute } from './route';
+import { MATCH_RADIUS_M, matchRoute } from './route-match';
 import { riderCard, type User } from './user';
 
 /** A ride from where one joiner stands: with a seat, waiting for one, or about to ask. */
@@ -58,4 +63,18 @@ export function outlookFor(
     drop: { ...stretch.drop, offsetM: isBound ? seat.drop.offsetM : toM },
     shared: joiner ? ride : withJoiner(ride, me),
   };
+}
+
+/** A pickup and drop that a ride on this route can take. The error goes to the end that is at fault. */
+export function stretchOnRouteSchema(route: Point[]): z.ZodType<Stretch, Stretch> {
+  return stretchSchema
+    .refine(({ pickup }) => positionOnRoute(route, pickup).awayM <= MATCH_RADIUS_M, {
+      ...because('off_route'),
+      path: ['pickup'],
+      abort: true,
+    })
+    .refine(({ pickup, drop }) => matchRoute(route, pickup, drop) !== null, {
+      ...because('off_route'),
+      path: ['drop'],
+    });
 }

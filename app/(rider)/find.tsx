@@ -21,7 +21,7 @@ export default function FindScreen(): ReactNode {
     resolver: zodResolver(findFormSchema),
     defaultValues: useJsonParam('journey', journeySchema) ?? BLANK_FIND_FORM,
   });
-  const search = handleSubmit((journey) => router.push(resultsLink(journey)));
+  const search = handleSubmit((journey) => router.navigate(resultsLink(journey)));
 
   return (
     <Screen
@@ -32,6 +32,7 @@ export default function FindScreen(): ReactNode {
         <PlaceField
           control={control}
           name="pickup"
+          otherEnd="drop"
           icon="ellipse-outline"
           label={t('plan.pickup')}
         />

@@ -72,7 +72,13 @@ export default function OfferScreen(): ReactNode {
   return (
     <Screen title={t('offer.title')} footer={footer}>
       <Column gap="none">
-        <PlaceField control={control} name="from" icon="ellipse-outline" label={t('plan.pickup')} />
+        <PlaceField
+          control={control}
+          name="from"
+          otherEnd="to"
+          icon="ellipse-outline"
+          label={t('plan.pickup')}
+        />
         <PlaceField control={control} name="to" icon="location" label={t('plan.destination')} />
         <ViaField control={control} />
       </Column>

@@ -20,7 +20,8 @@ export function DepartureField({ control }: Pick<OfferFormHandle, 'control'>): R
   const { t } = useTranslation();
   const user = useUser();
   const now = useNow();
-  const { value: departAt, onChange } = useController({ control, name: 'departAt' }).field;
+  const { field } = useController({ control, name: 'departAt', rules: { deps: 'weekdays' } });
+  const { value: departAt, onChange } = field;
   // Asked here as well as on posting, so that it shows as the time is picked and goes on subscribing.
   const reason = departAt === null ? null : whyNotDepartAt(departAt, user, now);
 
@@ -48,7 +49,7 @@ export function DepartureField({ control }: Pick<OfferFormHandle, 'control'>): R
           kind="secondary"
           compact
           label={t('offer.seeSubscription')}
-          onPress={() => router.push('/subscription')}
+          onPress={() => router.navigate('/subscription')}
         />
       )}
       {departAt !== null && <RepeatField control={control} />}

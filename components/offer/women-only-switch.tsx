@@ -21,7 +21,7 @@ export function WomenOnlySwitch(props: Props): ReactNode {
       icon="woman"
       title={title}
       detail={t('plan.womenOnlyLocked')}
-      onPress={() => router.push('/gender')}
+      onPress={() => router.navigate('/gender')}
     />
   );
 }

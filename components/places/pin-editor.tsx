@@ -21,9 +21,9 @@ import { usePointLabel } from '@/hooks/use-point-label';
 /** A pin nudged by less than this is still at the same place, and keeps its name. */
 const SAME_PLACE_M = 500;
 
-type Props = { start: Pin | null; onPick: (pin: Pin) => void; onBack: () => void };
+type Props = { start: Pin | null; route?: Point[]; onPick: (pin: Pin) => void; onBack: () => void };
 
-export function PinEditor({ start, onPick, onBack }: Props): ReactNode {
+export function PinEditor({ start, route, onPick, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const labelOf = usePointLabel();
   const here = useCurrentPoint();
@@ -67,6 +67,7 @@ export function PinEditor({ start, onPick, onBack }: Props): ReactNode {
       <Column fills>
         <MapView
           focus={centre ? [centre] : DHAKA_VIEW}
+          route={route}
           pins={point ? [{ lat: point.lat, lng: point.lng, id: 'pin', kind: 'start' }] : []}
           onPress={movePin}
         />

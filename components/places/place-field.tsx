@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/ui/field-frame';
 import type { IconName } from '@/components/ui/icon';
 import { PickerBox } from '@/components/ui/picker-box';
-import type { Pin } from '@/domain/point';
+import type { Pin, Point } from '@/domain/point';
 
 import { PlacePicker } from './place-picker';
 
@@ -14,6 +14,10 @@ type Props<Values extends FieldValues, Output> = {
   name: FieldPath<Values>;
   label: string;
   icon: IconName;
+  /** The field that shows a fault of the pair, and so is checked again when this one changes. */
+  otherEnd?: FieldPath<Values>;
+  /** A ride's route, to draw on the picker's map. */
+  route?: Point[];
 };
 
 export function PlaceField<Values extends FieldValues, Output>({
@@ -21,9 +25,11 @@ export function PlaceField<Values extends FieldValues, Output>({
   name,
   label,
   icon,
+  otherEnd,
+  route,
 }: Props<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: otherEnd } });
   const [isPicking, setPicking] = useState(false);
   const pin: Pin | null = field.value;
 
@@ -41,6 +47,7 @@ export function PlaceField<Values extends FieldValues, Output>({
         <PlacePicker
           title={label}
           value={pin}
+          route={route}
           onPick={field.onChange}
           onClose={() => setPicking(false)}
         />

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Overlay } from '@/components/ui/sheet';
 import { TextBox } from '@/components/ui/text-box';
-import type { Pin } from '@/domain/point';
+import type { Pin, Point } from '@/domain/point';
 import { toCode } from '@/domain/typed-text';
 import { useRecentPlaces } from '@/hooks/use-recent-places';
 import { useSavedPlaces } from '@/hooks/use-saved-places';
@@ -15,10 +15,16 @@ import { PlaceMatches } from './place-matches';
 import { CurrentLocationRow, RecentPlaces } from './place-shortcuts';
 import { savedPlaceLook } from './saved-place-look';
 
-type Props = { title: string; value: Pin | null; onPick: (pin: Pin) => void; onClose: () => void };
+type Props = {
+  title: string;
+  value: Pin | null;
+  route?: Point[];
+  onPick: (pin: Pin) => void;
+  onClose: () => void;
+};
 
 /** Needs neither the network nor the location permission. */
-export function PlacePicker({ title, value, onPick, onClose }: Props): ReactNode {
+export function PlacePicker({ title, value, route, onPick, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { remember } = useRecentPlaces();
   const [typed, setTyped] = useState('');
@@ -38,7 +44,7 @@ export function PlacePicker({ title, value, onPick, onClose }: Props): ReactNode
   return (
     <Overlay onClose={isOnMap ? leaveMap : onClose}>
       {isOnMap ? (
-        <PinEditor start={value} onPick={pick} onBack={leaveMap} />
+        <PinEditor start={value} route={route} onPick={pick} onBack={leaveMap} />
       ) : (
         <Screen title={title} onBack={onClose}>
           <TextBox

@@ -97,7 +97,7 @@ export function JoinerActions({ ride, seat, stretch, onFareRaised }: Props): Rea
       tone="waiting"
       icon="information-circle"
       message={t(`refusals.${reason ?? 'off_route'}`)}
-      action={{ label: t('joining.findAnother'), onPress: () => router.push(search) }}
+      action={{ label: t('joining.findAnother'), onPress: () => router.navigate(search) }}
     />
   );
 }

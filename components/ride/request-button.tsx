@@ -20,6 +20,8 @@ export function RequestButton({ ride, stretch: { pickup, drop }, onFareRaised }:
   const request = useCall(REQUEST_SEAT);
   if (blocker) return <RideBlocker reason={blocker} />;
 
+  // The seat's listener can be slower than the reply, and it is what takes this button away.
+  const isAsking = request.isPending || request.isSuccess;
   const ask = (): void =>
     request.mutate(
       { rideId: ride.id, pickup, drop, fareSeen: ride.fareTotal },
@@ -29,7 +31,7 @@ export function RequestButton({ ride, stretch: { pickup, drop }, onFareRaised }:
   return (
     <>
       <ErrorBanner error={request.error} />
-      <Button label={t('joining.request')} busy={request.isPending} onPress={ask} />
+      <Button label={t('joining.request')} busy={isAsking} onPress={ask} />
     </>
   );
 }

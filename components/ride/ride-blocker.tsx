@@ -15,7 +15,7 @@ export function RideBlocker({ reason }: { reason: RefusalReason }): ReactNode {
       tone="waiting"
       icon="people"
       message={t('refusals.contact_needed')}
-      action={{ label: t('plan.addContact'), onPress: () => router.push('/contacts') }}
+      action={{ label: t('plan.addContact'), onPress: () => router.navigate('/contacts') }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import type { Stretch } from '@/domain/point';
 import type { Ride, Seat } from '@/domain/ride';
 import { outlookFor } from '@/domain/ride-outlook';
 import { canEditFare, isBeforeStart } from '@/domain/ride-rules/allowed';
+import { isStanding } from '@/domain/ride-rules/joining';
 import { decodeRoute } from '@/domain/route';
 import { seatsLeft } from '@/domain/search/listing';
 import type { Loadable } from '@/hooks/use-live';
@@ -32,6 +33,7 @@ import { RiderList } from './rider-list';
 import { routePins } from './route-pins';
 import { ShareCard } from './share-card';
 import { StopList } from './stop-list';
+import { StretchButton } from './stretch-button';
 import { UnmarkedSeats } from './unmarked-seats';
 
 type Props = { view: Loadable<Ride>; ride: Ride; seat: Seat | null; searched: Stretch | null };
@@ -42,8 +44,9 @@ export function RideDetail({ view, ride, seat, searched }: Props): ReactNode {
   const user = useUser();
   const now = useNow();
   const meeting = useMeeting(ride);
+  const [adjusted, setAdjusted] = useState<Stretch | null>(null);
   const isHost = user.id === ride.hostId;
-  const outlook = outlookFor(ride, user, seat, searched);
+  const outlook = outlookFor(ride, user, seat, adjusted ?? searched);
   const joinerStops = meeting?.joinerStops ?? (outlook ? [{ ...outlook, riderId: user.id }] : []);
   const pins = routePins(ride.stops, joinerStops);
 
@@ -72,7 +75,13 @@ export function RideDetail({ view, ride, seat, searched }: Props): ReactNode {
           <StatusBadge status={ride.status} />
           {seat && ride.status !== 'cancelled' && <StatusBadge status={seat.status} />}
         </RideBadges>
-        {outlook && <ShareCard outlook={outlook} status={seat?.status} />}
+        {outlook && (
+          <ShareCard outlook={outlook} status={seat?.status}>
+            {ride.status === 'open' && !isStanding(seat) && (
+              <StretchButton route={ride.stops} stretch={outlook} onChange={setAdjusted} />
+            )}
+          </ShareCard>
+        )}
         {isHost &&
           (isBeforeStart(ride) ? <RequestList ride={ride} /> : <UnmarkedSeats ride={ride} />)}
         {meeting && <MeetingDetails ride={ride} meeting={meeting} />}

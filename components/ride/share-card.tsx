@@ -9,10 +9,10 @@ import type { SeatStatus } from '@/domain/ride';
 import type { Outlook } from '@/domain/ride-outlook';
 import { formatTaka } from '@/utils/format';
 
-type Props = { outlook: Outlook; status: SeatStatus | undefined };
+type Props = { outlook: Outlook; status: SeatStatus | undefined; children: ReactNode };
 
 /** A joiner's own stops and share, with the most that it could become. */
-export function ShareCard({ outlook, status }: Props): ReactNode {
+export function ShareCard({ outlook, status, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Card tone="accent">
@@ -35,6 +35,7 @@ export function ShareCard({ outlook, status }: Props): ReactNode {
         </Text>
       )}
       {status === 'requested' && <Text tone="waiting">{t('joining.waiting')}</Text>}
+      {children}
     </Card>
   );
 }

@@ -45,7 +45,7 @@ function SummaryBadges({ ride }: Pick<Props, 'ride'>): ReactNode {
 export function SummaryCard({ ride, now }: Props): ReactNode {
   const { t } = useTranslation();
   const isUnsettled = ride.owes + ride.owed > 0 && ride.phase === 'past';
-  const open = (): void => router.push(`/ride/${ride.rideId}${isUnsettled ? '/settle' : ''}`);
+  const open = (): void => router.navigate(`/ride/${ride.rideId}${isUnsettled ? '/settle' : ''}`);
 
   return (
     <Card>
@@ -71,13 +71,13 @@ export function SummaryCard({ ride, now }: Props): ReactNode {
             kind="secondary"
             compact
             label={t('home.rideAgain')}
-            onPress={() => router.push(rideAgainLink(ride, now))}
+            onPress={() => router.navigate(rideAgainLink(ride, now))}
           />
           <Button
             kind="secondary"
             compact
             label={t('home.returnTrip')}
-            onPress={() => router.push(returnTripLink(ride))}
+            onPress={() => router.navigate(returnTripLink(ride))}
           />
         </SideBySide>
       )}

@@ -96,6 +96,10 @@ export const hosting: typeof en.hosting = {
 
 export const joining: typeof en.joining = {
   request: 'আসনের অনুরোধ করুন',
+  changeStops: 'ওঠা-নামার জায়গা বদলান',
+  stops: 'ওঠা-নামার জায়গা',
+  stopsHint:
+    'হোস্ট ও সহযাত্রীরা এই দুটি জায়গা দেখতে পাবেন। বাসার সামনের চেয়ে বড় রাস্তায় খুঁজে পাওয়া সহজ।',
   waiting: 'হোস্টের উত্তরের অপেক্ষায়।',
   atMost: 'অন্যরা উঠলে বা না গেলে এটা বদলায়, তবে {{amount}} টাকার বেশি হবে না।',
   withdrawRequest: 'অনুরোধ তুলে নিন',

@@ -94,6 +94,10 @@ export const hosting = {
 
 export const joining = {
   request: 'Request to join',
+  changeStops: 'Change pickup or drop',
+  stops: 'Your pickup and drop',
+  stopsHint:
+    'The host and your fellow riders see these pins. A spot on the main road is easier to find than your door.',
   waiting: 'Waiting for the host’s answer.',
   atMost: 'It changes as others join or leave, and is at most ৳{{amount}}.',
   withdrawRequest: 'Withdraw request',
