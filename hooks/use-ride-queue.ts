@@ -1,4 +1,5 @@
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { Refusal } from '@/domain/refusal';
 import type { RideOffer } from '@/domain/ride-offer';
@@ -20,6 +21,7 @@ const PATIENCE_MS = 8 * SECOND_MS;
 
 type RideQueue = {
   entries: QueuedRide[];
+  /** An entry takes the place of any with the same id. */
   add: (entries: QueuedRide[], replacedId?: string) => Promise<void>;
   discard: (rideId: string) => Promise<void>;
   /** Sending is a query, so that the form and the background sender share one call. */
@@ -30,8 +32,13 @@ export function useRideQueue(): RideQueue {
   const { id: userId } = useUser();
   const [entries, update] = useStored(rideQueue(userId));
 
-  const add: RideQueue['add'] = (added, replacedId) =>
-    update((queue) => [...queue.filter(({ rideId }) => rideId !== replacedId), ...added]);
+  const add: RideQueue['add'] = (added, replacedId) => {
+    const goneIds = [replacedId, ...added.map(({ rideId }) => rideId)];
+    return update((queue) => [
+      ...queue.filter(({ rideId }) => !goneIds.includes(rideId)),
+      ...added,
+    ]);
+  };
   const discard: RideQueue['discard'] = (rideId) => add([], rideId);
 
   const send = async (entry: QueuedRide): Promise<PostAnswer> => {
@@ -71,10 +78,19 @@ export function usePostRides(replacedId?: string): Mutation<RideOffer[], string 
   const queryClient = useQueryClient();
   const queue = useRideQueue();
 
-  return useMutation({
+  // The ids belong to the form, so that two taps on a slow phone post each ride once.
+  const rideIds = useRef<string[]>([]);
+  const idOf = (index: number): string => (rideIds.current[index] ??= newId());
+
+  const post = useMutation({
     async mutationFn(offers: RideOffer[]) {
       const queuedAt = Date.now();
-      const added = offers.map((offer) => ({ rideId: newId(), offer, queuedAt, refusal: null }));
+      const added = offers.map((offer, index) => ({
+        rideId: idOf(index),
+        offer,
+        queuedAt,
+        refusal: null,
+      }));
       await queue.add(added, replacedId);
       if (added.length > 1) return null;
 
@@ -82,10 +98,15 @@ export function usePostRides(replacedId?: string): Mutation<RideOffer[], string 
       const answer = await within(PATIENCE_MS, queryClient.fetchQuery(queue.sending(entry)));
       if (answer === 'posted') return entry.rideId;
       if (answer === null || answer === 'unanswered') return null;
-
-      // The form still holds everything, and shows the reason.
-      await queue.discard(entry.rideId);
       throw new Refusal(answer);
     },
   });
+
+  // An open form holds a refused ride and shows the reason. If the host has left it, Home does.
+  const takeBack = useEffectEvent(() => queue.discard(idOf(0)));
+  useEffect(() => {
+    if (post.error instanceof Refusal) void takeBack();
+  }, [post.error]);
+
+  return post;
 }

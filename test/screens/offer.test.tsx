@@ -1,14 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { km } from '@/dev/seed/places';
 import { createAccount, createRider } from '@/dev/seed/riders';
 import { anOffer, postRide } from '@/dev/seed/rides';
 import { paths } from '@/domain/paths';
 import { offerLink } from '@/utils/links';
 
-import { expectText, tap, typeInto } from '../support/gestures';
+import { expectText, expectTextToGo, tap, typeInto } from '../support/gestures';
 import { dhakaMoment } from '../support/moments';
 import { openApp } from '../support/phone';
-import { fillOffer } from '../support/planning-gestures';
+import { fillOffer, pastePoint } from '../support/planning-gestures';
 import { storedIn } from '../support/stored';
 
 const FARE = 'Total fare (৳)';
@@ -61,6 +62,28 @@ test('a post that the server refuses shows the reason, and keeps the form', asyn
 
   await expectText('You already have a ride that leaves at this time.');
   expect(screen.getByLabelText(FARE)).toHaveDisplayValue('350');
+});
+
+test('two quick taps post one ride', async () => {
+  await openApp(await createRider(), offerLink(anOffer()));
+  const post = await screen.findByRole('button', { name: 'Post ride' });
+
+  fireEvent.press(post);
+  fireEvent.press(post);
+
+  await expectText('Start ride');
+  expect(await storedIn(paths.rides)).toHaveLength(1);
+});
+
+test('a route that was too short stops being an error when the pickup moves', async () => {
+  await openApp(await createRider(), offerLink(anOffer()));
+  await pastePoint('Pickup', km(10));
+  await tap('Post ride');
+  await expectText('Check what is marked in red above.');
+
+  await pastePoint('Pickup', km(0));
+
+  await expectTextToGo('Check what is marked in red above.');
 });
 
 test('leaving a half-filled form asks first', async () => {

@@ -1,7 +1,8 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createRider } from '@/dev/seed/riders';
-import { anOffer } from '@/dev/seed/rides';
+import { anOffer, postRide } from '@/dev/seed/rides';
 import { paths } from '@/domain/paths';
 import { MINUTE_MS } from '@/domain/time';
 import { rideQueue } from '@/services/ride-queue';
@@ -10,6 +11,7 @@ import { offerLink } from '@/utils/links';
 
 import { network } from '../support/devices/network';
 import { expectStored, expectText, expectTextToGo, tap } from '../support/gestures';
+import { dhakaMoment } from '../support/moments';
 import { openApp, restartApp, setNetwork, switchAccount } from '../support/phone';
 import { storedIn } from '../support/stored';
 
@@ -85,6 +87,19 @@ test('a post that has waited over 30 minutes past its time is not published, and
 
   await expectText('Start ride');
   await expectPostedOnceBy(host);
+});
+
+test('a post that is refused after the host has left the form waits on Home, with the reason', async () => {
+  const host = await createRider();
+  const departAt = dhakaMoment(1, 8);
+  await postRide(host, { departAt });
+  await openApp(host, offerLink(anOffer({ departAt })));
+
+  await tap('Post ride');
+  act(() => router.back());
+
+  await expectText(/Not posted/);
+  await expectText('You already have a ride that leaves at this time.');
 });
 
 test('after a restart with no internet, Home shows the last rides seen, marked as such', async () => {
