@@ -5,8 +5,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isWanted, type Notice } from '@/domain/notice';
+import { noticesToShow } from '@/domain/notice-timing';
 import { noticesAfterSource } from '@/services/notices';
 import { parts } from '@/services/parts';
+import { readStored, stored, updateStored } from '@/services/storage';
 import { useSession } from '@/stores/session';
 import { noticeLink } from '@/utils/links';
 import { noticeWords } from '@/utils/notice-words';
@@ -15,19 +17,19 @@ import { useLive } from './use-live';
 import { useUser } from './use-profile';
 
 /** Makes the phone's waiting messages agree with `notices`. News is shown once; a reminder is scheduled again, in today's language. */
-async function deliver(t: TFunction, notices: Notice[], shownIds: Set<string>): Promise<void> {
+async function deliver(t: TFunction, userId: string, notices: Notice[]): Promise<void> {
   const { push } = parts();
-  await push.withdrawAllBut(notices.map((notice) => notice.id));
+  const ids = notices.map((notice) => notice.id);
+  await push.withdrawAllBut(ids);
 
-  const toSchedule = notices.filter((notice) =>
-    notice.kind === 'reminder' ? notice.dueAt > Date.now() : !shownIds.has(notice.id),
-  );
+  // Kept across restarts, because to a phone whose clock is slow, old news looks new.
+  const shown = stored<string[]>('account', userId, 'notices-shown', []);
+  const toShow = noticesToShow(notices, await readStored(shown), Date.now());
   // Permission is first asked for when there is something to show, so the user knows why.
-  if (toSchedule.length === 0 || !(await push.register(t('notices.channel')))) return;
-  for (const notice of toSchedule) {
-    shownIds.add(notice.id);
-    await push.schedule({ notice, ...noticeWords(t, notice) });
-  }
+  if (toShow.length === 0 || !(await push.register(t('notices.channel')))) return;
+
+  for (const notice of toShow) await push.schedule({ notice, ...noticeWords(t, notice) });
+  await updateStored(shown, () => ids);
 }
 
 /** Hands new notices and waiting reminders to `Push`, and opens the ride of one that is tapped. */
@@ -35,13 +37,12 @@ export function useNoticeDelivery(): void {
   const { t } = useTranslation();
   const { id, notifications } = useUser();
   const [startedAt] = useState(Date.now);
-  const [shownIds] = useState(() => new Set<string>());
   const notices = useLive(noticesAfterSource(id, startedAt)).data;
 
   // The scope makes deliveries take turns, so that a withdrawal cannot overtake its reminder.
   const { mutate } = useMutation({
     scope: { id: 'notices' },
-    mutationFn: (wanted: Notice[]) => deliver(t, wanted, shownIds),
+    mutationFn: (wanted: Notice[]) => deliver(t, id, wanted),
   });
   useEffect(() => {
     if (notices) mutate(notices.filter((notice) => isWanted(notice, notifications)));

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { Notice } from '@/domain/notice';
+import { isDue } from '@/domain/notice-timing';
 import type { Instant } from '@/domain/time';
 import {
   earliestUnreadSource,
@@ -14,11 +15,6 @@ import { useLive } from './use-live';
 import { useNow } from './use-now';
 import { type Paged, usePaged } from './use-paged';
 import { useUser } from './use-profile';
-
-/** Only a reminder is written ahead. Any other notice is due on arrival, whatever this phone's clock says. */
-function isDue(notice: Notice, now: Instant): boolean {
-  return notice.kind !== 'reminder' || notice.dueAt <= now;
-}
 
 export function useHasUnreadNotices(): boolean {
   const user = useUser();
