@@ -12,6 +12,7 @@ import { useLocale } from '@/hooks/use-locale';
 export function CopyRow({ label, digits }: { label: string; digits: string }): ReactNode {
   const { t } = useTranslation();
   const copy = useCopy();
+  const action = copy.isSuccess ? t('common.copied') : t('common.copy');
 
   return (
     <Row>
@@ -25,8 +26,8 @@ export function CopyRow({ label, digits }: { label: string; digits: string }): R
         kind="secondary"
         compact
         icon={copy.isSuccess ? 'checkmark' : 'copy-outline'}
-        label={copy.isSuccess ? t('common.copied') : t('common.copy')}
-        spokenLabel={`${t('common.copy')}: ${label}`}
+        label={action}
+        spokenLabel={`${action}: ${label}`}
         onPress={() => copy.mutate(digits)}
       />
     </Row>

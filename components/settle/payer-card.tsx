@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/badge';
 import { Row, SideBySide } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ConfirmButton } from '@/components/ui/confirm-button';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Text } from '@/components/ui/text';
 import { ANSWER_PAYMENT } from '@/domain/calls/settling';
@@ -17,20 +18,10 @@ import { formatName, formatTaka } from '@/utils/format';
 /** For the host: one joiner's share, and the answer to "I have paid". */
 export function PayerCard({ seat }: { seat: Seat }): ReactNode {
   const { t } = useTranslation();
-  const answer = useCall(ANSWER_PAYMENT);
+  const confirm = useCall(ANSWER_PAYMENT);
+  const dispute = useCall(ANSWER_PAYMENT);
   const { rideId, riderId, transactionId } = seat;
-
-  const answerButton = (label: string, received: boolean): ReactNode => (
-    <Button
-      kind={received ? 'primary' : 'destructive'}
-      compact
-      label={label}
-      spokenLabel={`${label}: ${formatName(t, seat.rider.name)}`}
-      disabled={answer.isPending}
-      busy={answer.isPending && answer.variables.received === received}
-      onPress={() => answer.mutate({ rideId, riderId, received })}
-    />
-  );
+  const name = formatName(t, seat.rider.name);
 
   return (
     <Card>
@@ -44,11 +35,31 @@ export function PayerCard({ seat }: { seat: Seat }): ReactNode {
           <Badge icon="receipt" label={t('settle.paidOnline', { transactionId })} />
         )}
       </Row>
-      <ErrorBanner error={answer.error} />
+      <ErrorBanner error={confirm.error} />
       {seat.paymentStatus === 'paid' && (
         <SideBySide>
-          {answerButton(t('settle.notReceived'), false)}
-          {answerButton(t('settle.received'), true)}
+          <ConfirmButton
+            kind="destructive"
+            compact
+            label={t('settle.notReceived')}
+            spokenLabel={`${t('settle.notReceived')}: ${name}`}
+            disabled={confirm.isPending}
+            question={{
+              title: t('settle.notReceivedTitle', { amount: seat.shareAmount }),
+              message: t('settle.notReceivedMessage', { name }),
+              confirmLabel: t('settle.notReceivedConfirm'),
+              destructive: true,
+            }}
+            action={dispute}
+            input={{ rideId, riderId, received: false }}
+          />
+          <Button
+            compact
+            label={t('settle.received')}
+            spokenLabel={`${t('settle.received')}: ${name}`}
+            busy={confirm.isPending}
+            onPress={() => confirm.mutate({ rideId, riderId, received: true })}
+          />
         </SideBySide>
       )}
     </Card>

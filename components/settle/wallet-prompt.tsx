@@ -12,7 +12,7 @@ export function WalletPrompt(): ReactNode {
       tone="info"
       title={t('wallet.prompt')}
       detail={t('wallet.promptHint')}
-      onPress={() => router.push('/wallet')}
+      onPress={() => router.navigate('/wallet')}
     />
   );
 }

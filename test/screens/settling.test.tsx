@@ -86,12 +86,13 @@ test('a failed transfer leaves the share unpaid, and she can switch to cash', as
   await expectStored(seat, { paymentMethod: 'cash', paymentStatus: 'paid' });
 });
 
-test('"Not received" puts a share back to unpaid', async () => {
+test('"Not received" asks first, and then puts a share back to unpaid', async () => {
   const { rideId, host, joiner } = await completedRide();
   await callAs(joiner, PAY_SHARE, { rideId, amount: 75, transactionId: null });
   await openApp(host, `/ride/${rideId}/settle`);
 
   await tap('Not received: Joya');
+  await tap('I haven’t received it');
 
   await expectText('Unpaid');
   expect(await storedSeat(rideId, joiner)).toMatchObject({ paymentStatus: 'unpaid' });

@@ -19,7 +19,8 @@ export default function SettleScreen(): ReactNode {
   const user = useUser();
   const rideId = useRideId();
   const live = useRide(rideId);
-  const seat = useOwnSeat(rideId).data ?? null;
+  const ownSeat = useOwnSeat(rideId);
+  const seat = ownSeat.data ?? null;
   const ride = live.data;
 
   const footer = ride && ratableRiders(ride, user.id).length > 0 && (
@@ -27,7 +28,7 @@ export default function SettleScreen(): ReactNode {
       kind={seat && seat.paymentStatus !== 'unpaid' ? 'primary' : 'secondary'}
       icon="star"
       label={t('rate.title')}
-      onPress={() => router.push(`/ride/${rideId}/rate`)}
+      onPress={() => router.navigate(`/ride/${rideId}/rate`)}
     />
   );
 
@@ -37,7 +38,7 @@ export default function SettleScreen(): ReactNode {
       actions={ride && <RideHeaderActions ride={ride} seat={seat} />}
       footer={footer}
     >
-      <LoadState of={live} />
+      <LoadState of={ride && ride.hostId !== user.id ? ownSeat : live} />
       {ride?.hostId === user.id && <HostSettlement ride={ride} />}
       {ride && seat && <JoinerSettlement ride={ride} seat={seat} />}
       {ride && (

@@ -27,10 +27,14 @@ export const settle: typeof en.settle = {
   transactionId: 'ট্রানজেকশন আইডি',
   sent: 'পাঠিয়েছি',
   transferFailed: 'টাকা পাঠানো যায়নি',
-  stillUnpaid: 'টাকা পাঠানো শেষ হয়নি, তাই আপনার ভাগ এখনো বাকি। আবার চেষ্টা করুন, অথবা ক্যাশে দিন।',
+  stillUnpaid:
+    'টাকা পাঠানো শেষ হয়নি, তাই আপনার ভাগ এখনো বাকি। আবার চেষ্টা করুন, অথবা ক্যাশে দিন। টাকা কেটে থাকলে দ্বিতীয়বার দেবেন না, নিচের বোতাম চেপে শুধু ট্রানজেকশন আইডি লিখুন।',
   paidOnline: 'অনলাইন: {{transactionId}}',
   received: 'পেয়েছি',
   notReceived: 'পাইনি',
+  notReceivedTitle: '{{amount}} টাকা পাননি?',
+  notReceivedMessage: '{{name}} জানতে পারবেন, আর তাঁর ভাগ আবার বাকি দেখাবে।',
+  notReceivedConfirm: 'টাকা পাইনি',
 };
 
 export const wallet: typeof en.wallet = {

@@ -26,10 +26,13 @@ export const settle = {
   sent: 'I’ve sent it',
   transferFailed: 'The transfer didn’t work',
   stillUnpaid:
-    'The transfer wasn’t finished, so your share is still unpaid. Try again, or pay cash.',
+    'The transfer wasn’t finished, so your share is still unpaid. Try again, or pay cash. If the money has left your wallet, don’t pay twice: tap Retry and enter its transaction ID.',
   paidOnline: 'Online: {{transactionId}}',
   received: 'Confirm receipt',
   notReceived: 'Not received',
+  notReceivedTitle: 'The ৳{{amount}} hasn’t reached you?',
+  notReceivedMessage: '{{name}} will be told, and the share goes back to unpaid.',
+  notReceivedConfirm: 'I haven’t received it',
 };
 
 export const wallet = {
