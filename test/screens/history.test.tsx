@@ -1,12 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
+import { db } from '@/dev/functions/dev-server';
 import { callAs } from '@/dev/seed/call-as';
 import { createRider } from '@/dev/seed/riders';
 import { completedRide, postRide } from '@/dev/seed/rides';
 import { CANCEL_RIDE } from '@/domain/calls/rides';
+import { paths } from '@/domain/paths';
 
 import { expectText, scrollToEnd, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
+import { storedIn } from '../support/stored';
 
 async function expectBalance(side, amount) {
   expect(await screen.findByRole('summary', { name: `${side}: ${amount}` })).toBeOnTheScreen();
@@ -50,13 +54,34 @@ test('History shows a payment on coming back to it', async () => {
   await expectText('Paid');
 });
 
-test('a long history is read a page at a time', async () => {
+async function openHistoryOf(count) {
   const host = await createRider();
-  for (let n = 0; n < 22; n++) await callAs(host, CANCEL_RIDE, { rideId: await postRide(host) });
+  await callAs(host, CANCEL_RIDE, { rideId: await postRide(host) });
+  const [summary] = await storedIn(paths.rideSummaries(host.id));
+  const copies = db.batch();
+  for (let n = 1; n < count; n++) {
+    const rideId = `copy-${n}`;
+    copies.set(db.doc(paths.rideSummary(host.id, rideId)), { ...summary, rideId });
+  }
+  await copies.commit();
   await openApp(host, '/history');
   await expectText('Cancelled');
+}
+
+test('a long history is read a page at a time', async () => {
+  await openHistoryOf(22);
 
   const lengths = await scrollToEnd();
 
   expect(lengths).toEqual({ before: 20, after: 22 });
+});
+
+test('leaving History keeps only two pages to read again, however far it was scrolled', async () => {
+  await openHistoryOf(42);
+  await scrollToEnd();
+  await scrollToEnd();
+
+  await tap('Home', 'tab');
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(40));
 });
