@@ -16,6 +16,7 @@ type ChatOutbox = {
   outgoing: OutgoingMessage[];
   send: (body: string) => void;
   retry: (message: UnsentMessage) => void;
+  discard: (message: UnsentMessage) => void;
 };
 
 /** The user's messages, kept on the phone until they show in `thread`, so that a failure loses none. */
@@ -44,5 +45,6 @@ export function useChatOutbox(rideId: string, thread: Message[]): ChatOutbox {
       sending.mutate(message);
     },
     retry: ({ id, body }) => sending.mutate({ id, rideId, senderId, body }),
+    discard: ({ id }) => void update((all) => all.filter((one) => one.id !== id)),
   };
 }

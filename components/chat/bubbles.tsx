@@ -27,14 +27,17 @@ export function OwnBubble({ body, caption, children }: OwnProps): ReactNode {
   );
 }
 
-type OutgoingProps = { message: OutgoingMessage; onRetry: () => void };
+type OutgoingProps = { message: OutgoingMessage; onRetry: () => void; onDiscard: () => void };
 
-export function OutgoingBubble({ message, onRetry }: OutgoingProps): ReactNode {
+export function OutgoingBubble({ message, onRetry, onDiscard }: OutgoingProps): ReactNode {
   const { t } = useTranslation();
   if (!message.hasFailed) return <OwnBubble body={message.body} caption={t('chat.sending')} />;
   return (
     <OwnBubble body={message.body} caption={t('chat.notSent')}>
-      <Button kind="secondary" compact label={t('chat.sendAgain')} onPress={onRetry} />
+      <Row wraps>
+        <Button kind="secondary" compact label={t('chat.sendAgain')} onPress={onRetry} />
+        <Button kind="link" compact label={t('common.discard')} onPress={onDiscard} />
+      </Row>
     </OwnBubble>
   );
 }

@@ -14,7 +14,7 @@ export function ChatButton({ rideId }: { rideId: string }): ReactNode {
       icon="chatbubbles-outline"
       label={hasUnread ? t('chat.unread') : t('chat.title')}
       hasDot={hasUnread}
-      onPress={() => router.push(`/ride/${rideId}/chat`)}
+      onPress={() => router.navigate(`/ride/${rideId}/chat`)}
     />
   );
 }

@@ -5,7 +5,14 @@ import { block } from '@/dev/seed/riders';
 import { bookedRide } from '@/dev/seed/rides';
 import { paths } from '@/domain/paths';
 
-import { expectStored, expectText, scrollToEnd, tap, typeInto } from '../support/gestures';
+import {
+  expectStored,
+  expectText,
+  expectTextToGo,
+  scrollToEnd,
+  tap,
+  typeInto,
+} from '../support/gestures';
 import { goTo, openApp, restartApp, setNetwork } from '../support/phone';
 import { storedIn } from '../support/stored';
 
@@ -56,6 +63,16 @@ test('a message that fails is kept across a restart, and can be sent again', asy
   await tap('Send again');
 
   await expectStored(storedMessages, [{ body: '5 minutes late' }]);
+});
+
+test('a message that failed can be discarded', async () => {
+  await openChat();
+  await setNetwork('offline');
+  await tap('5 minutes late');
+
+  await tap('Discard');
+
+  await expectTextToGo('Not sent');
 });
 
 test('a message from the host arrives live, and can be reported', async () => {

@@ -26,12 +26,20 @@ export default function ChatScreen(): ReactNode {
   const ride = useRide(rideId).data;
   const chat = useChat(rideId);
   const thread = chat.data ?? [];
-  const { outgoing, send, retry } = useChatOutbox(rideId, thread);
+  const { outgoing, send, retry, discard } = useChatOutbox(rideId, thread);
   const messages = [...outgoing, ...thread];
   useMarkChatSeen(rideId, thread.at(0)?.sentAt);
 
   const renderMessage: ListRenderItem<Message | OutgoingMessage> = ({ item }) => {
-    if ('hasFailed' in item) return <OutgoingBubble message={item} onRetry={() => retry(item)} />;
+    if ('hasFailed' in item) {
+      return (
+        <OutgoingBubble
+          message={item}
+          onRetry={() => retry(item)}
+          onDiscard={() => discard(item)}
+        />
+      );
+    }
     const caption = formatMoment(t, item.sentAt, now);
     if (item.senderId === user.id) return <OwnBubble body={item.body} caption={caption} />;
     const name = ride ? formatMemberName(t, ride, item.senderId) : '';
