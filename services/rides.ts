@@ -37,10 +37,11 @@ export function ridesAheadSource(userId: string): Source<RideSummary[]> {
   ]);
 }
 
-/** The latest past rides, newest first. */
+/** The latest rides that set off, newest first. */
 export function recentRidesSource(userId: string): Source<RideSummary[]> {
   return querySource(paths.rideSummaries(userId), 'recent', [
-    where('phase', '==', 'past'),
+    // Cancelled rides, which can be weeks ahead, would crowd out those that were ridden.
+    where('rideStatus', 'in', ['in_progress', 'completed']),
     orderBy('departAt', 'desc'),
     limit(RECENT_RIDES),
   ]);

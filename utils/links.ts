@@ -32,7 +32,8 @@ export function joinLink(id: string, { pickup, drop }: Stretch): Href {
 }
 
 export function offerJourneyLink({ pickup, drop, window, womenOnly }: Journey, now: Instant): Href {
-  const departAt = window && toTimeStep((Math.max(window.from, now) + window.to) / 2);
+  const isAhead = window !== null && window.to > now;
+  const departAt = isAhead ? toTimeStep((Math.max(window.from, now) + window.to) / 2) : null;
   return offerLink({ pins: [pickup, drop], departAt, womenOnly });
 }
 

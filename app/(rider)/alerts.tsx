@@ -23,7 +23,7 @@ export default function AlertsScreen(): ReactNode {
       <LoadState of={alerts} />
       {alerts.data?.length === 0 && (
         <EmptyState icon="notifications" title={t('alerts.noneTitle')} hint={t('alerts.noneHint')}>
-          <Button label={t('find.title')} onPress={() => router.push('/find')} />
+          <Button label={t('find.title')} onPress={() => router.navigate('/find')} />
         </EmptyState>
       )}
       {alerts.data?.map(({ id, journey }) => (

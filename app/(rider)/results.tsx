@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JourneyCard } from '@/components/find/journey-card';
-import { NoRides } from '@/components/find/no-rides';
+import { OtherWays } from '@/components/find/other-ways';
 import { ResultCard } from '@/components/find/result-card';
 import { Column } from '@/components/ui/boxes';
+import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { LoadState } from '@/components/ui/loaded';
 import { ListScreen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { type Journey, journeySchema } from '@/domain/search/journey';
 import { useJsonParam } from '@/hooks/use-json-param';
 import { useNow } from '@/hooks/use-now';
@@ -19,6 +21,7 @@ function Results({ journey }: { journey: Journey }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const results = useSearch(journey);
+  const hasPassed = journey.window !== null && journey.window.to <= now;
   const change = (
     <IconButton
       icon="pencil"
@@ -38,7 +41,7 @@ function Results({ journey }: { journey: Journey }): ReactNode {
           <ResultCard
             result={item}
             now={now}
-            onPress={() => router.push(joinLink(item.rideId, journey))}
+            onPress={() => router.navigate(joinLink(item.rideId, journey))}
           />
         ),
         ListHeaderComponent: (
@@ -47,7 +50,20 @@ function Results({ journey }: { journey: Journey }): ReactNode {
             <LoadState of={results} />
           </Column>
         ),
-        ListEmptyComponent: results.data && <NoRides journey={journey} />,
+        ListEmptyComponent: results.data && (
+          <EmptyState
+            icon="trail-sign"
+            title={t('find.noneTitle')}
+            hint={hasPassed ? t('refusals.window_passed') : t('find.noneHint')}
+          >
+            <OtherWays journey={journey} />
+          </EmptyState>
+        ),
+        ListFooterComponent: results.data?.length ? (
+          <Section title={t('find.noneSuits')}>
+            <OtherWays journey={journey} />
+          </Section>
+        ) : null,
       }}
     />
   );

@@ -42,7 +42,7 @@ export default function HistoryScreen(): ReactNode {
   const empty =
     filter === 'all' ? (
       <EmptyState icon="time" title={t('history.noneTitle')} hint={t('history.noneHint')}>
-        <Button label={t('find.title')} onPress={() => router.push('/find')} />
+        <Button label={t('find.title')} onPress={() => router.navigate('/find')} />
       </EmptyState>
     ) : (
       <EmptyState

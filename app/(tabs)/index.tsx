@@ -38,11 +38,16 @@ export default function HomeScreen(): ReactNode {
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
       >
         <TripStrip />
-        <SideBySide>
-          <Button kind="secondary" label={t('offer.title')} onPress={() => router.push('/offer')} />
-          <Button label={t('find.title')} onPress={() => router.push('/find')} />
-        </SideBySide>
-        <HomeRides />
+        <HomeRides>
+          <SideBySide>
+            <Button
+              kind="secondary"
+              label={t('offer.title')}
+              onPress={() => router.navigate('/offer')}
+            />
+            <Button label={t('find.title')} onPress={() => router.navigate('/find')} />
+          </SideBySide>
+        </HomeRides>
         <AdBanner />
       </Glass>
     </View>

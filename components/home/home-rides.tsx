@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { RideBlocker } from '@/components/ride/ride-blocker';
 import { SummaryCard } from '@/components/ride/summary-card';
 import { Column } from '@/components/ui/boxes';
+import { Button } from '@/components/ui/button';
 import { LoadState } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/layout';
-import { latestCommutes } from '@/domain/commute';
+import { latestCommutes, NEXT_RIDES_SHOWN, ridesToWatch } from '@/domain/commute';
 import type { RideSummary } from '@/domain/ride';
 import { useRecentRides } from '@/hooks/use-history';
 import { useNow } from '@/hooks/use-now';
@@ -16,12 +17,17 @@ import { useRidesAhead } from '@/hooks/use-ride';
 import { useRideBlocker } from '@/hooks/use-ride-blocker';
 import { type QueuedRide, useRideQueue } from '@/hooks/use-ride-queue';
 
+import { ClockWarning } from './clock-warning';
 import { QueuedRideCard } from './queued-ride-card';
 
-/** Posts that wait to be sent, the rides ahead, and the latest commutes to ride again. */
-export function HomeRides(): ReactNode {
+/**
+ * Posts that wait to be sent, the rides ahead, and the latest commutes to ride again. `children` go
+ * first and scroll with them, as with large text they would leave the rides no room.
+ */
+export function HomeRides({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const [showsAll, setShowsAll] = useState(false);
   const blocker = useRideBlocker();
   const ahead = useRidesAhead();
   const commutes = latestCommutes(useRecentRides());
@@ -31,9 +37,20 @@ export function HomeRides(): ReactNode {
     (entry) => !posted.some((ride) => ride.rideId === entry.rideId),
   );
 
-  const sections: { title: string; data: (QueuedRide | RideSummary)[] }[] = [
-    { title: t('home.upcoming'), data: [...queued, ...posted] },
-    { title: t('home.commute'), data: commutes },
+  // A repeating ride is a month of cards, which would bury everything else.
+  const all = [...queued, ...posted];
+  const few = [...queued.slice(0, NEXT_RIDES_SHOWN), ...ridesToWatch(posted)];
+  const fold = few.length < all.length && (
+    <Button
+      kind="link"
+      compact
+      label={showsAll ? t('home.showFewer') : t('home.showAll', { rides: all.length })}
+      onPress={() => setShowsAll(!showsAll)}
+    />
+  );
+  const sections: { key: string; title: string; data: (QueuedRide | RideSummary)[] }[] = [
+    { key: 'upcoming', title: t('home.upcoming'), data: showsAll ? all : few },
+    { key: 'commute', title: t('home.commute'), data: commutes },
   ];
   const hint = (
     <Text tone="muted" centred>
@@ -47,9 +64,13 @@ export function HomeRides(): ReactNode {
       keyExtractor={(item) => item.rideId}
       stickySectionHeadersEnabled={false}
       initialNumToRender={5}
+      // A card with a chat listens to it for as long as it is drawn.
+      windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column>
+          {children}
+          <ClockWarning />
           {blocker && <RideBlocker reason={blocker} />}
           {ahead.data && <LoadState of={ahead} />}
         </Column>
@@ -62,6 +83,7 @@ export function HomeRides(): ReactNode {
           {section.title}
         </Text>
       )}
+      renderSectionFooter={({ section }) => (section.key === 'upcoming' && fold) || null}
       renderItem={({ item }) =>
         'offer' in item ? (
           <QueuedRideCard entry={item} now={now} />

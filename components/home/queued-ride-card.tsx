@@ -40,7 +40,7 @@ export function QueuedRideCard({ entry, now }: { entry: QueuedRide; now: Instant
           <Button
             compact
             label={t('home.postAgain')}
-            onPress={() => router.push(offerLink(retried, rideId))}
+            onPress={() => router.navigate(offerLink(retried, rideId))}
           />
         )}
       </SideBySide>

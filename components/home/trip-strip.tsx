@@ -26,7 +26,7 @@ export function TripStrip(): ReactNode {
         tone="good"
         title={t('home.backToTrip')}
         detail={underWay.pins[underWay.pins.length - 1].label}
-        onPress={() => router.push(`/ride/${underWay.rideId}/live`)}
+        onPress={() => router.navigate(`/ride/${underWay.rideId}/live`)}
       />
     );
   }
@@ -36,7 +36,7 @@ export function TripStrip(): ReactNode {
         icon="flag"
         title={t('home.lastRide')}
         detail={t('home.lastRideHint')}
-        onPress={() => router.push(`/ride/${justLeft.rideId}/settle`)}
+        onPress={() => router.navigate(`/ride/${justLeft.rideId}/settle`)}
       />
     )
   );

@@ -13,7 +13,7 @@ export function InboxButton(): ReactNode {
       icon="notifications-outline"
       label={hasUnread ? t('notices.unread') : t('notices.title')}
       hasDot={hasUnread}
-      onPress={() => router.push('/notices')}
+      onPress={() => router.navigate('/notices')}
     />
   );
 }

@@ -14,7 +14,7 @@ import type { TimePickerProps } from './time-picker-props';
 /** Android has no combined picker, so it asks for the date and then the time. */
 function AndroidTimePicker({ value, earliest, onPick, onClose }: TimePickerProps): ReactNode {
   const ask = useEffectEvent(() => {
-    const shared = { timeZoneName: DHAKA_TIME_ZONE, onDismiss: onClose };
+    const shared = { timeZoneName: DHAKA_TIME_ZONE, onDismiss: onClose, onError: onClose };
     DateTimePickerAndroid.open({
       ...shared,
       mode: 'date',

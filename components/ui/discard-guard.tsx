@@ -19,7 +19,10 @@ export function DiscardGuard({ when }: { when: boolean }): ReactNode {
         message={t('common.discardMessage')}
         confirmLabel={t('common.discard')}
         destructive
-        onConfirm={() => navigation.dispatch(leaving)}
+        onConfirm={() => {
+          setLeaving(null);
+          navigation.dispatch(leaving);
+        }}
         onClose={() => setLeaving(null)}
       />
     )

@@ -31,10 +31,13 @@ export function Header({ title, onBack = goBack, actions }: HeaderProps): ReactN
   return (
     <Row style={[styles.header, { paddingTop: top + SPACE.gap }]}>
       {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-      <Text type={onBack ? 'header' : 'title'} role="heading" style={styles.title}>
-        {title}
-      </Text>
-      <OfflineMark />
+      {/* Beside chat and SOS a narrow screen has no room for both, so the mark drops under the title. */}
+      <Row fills wraps style={styles.words}>
+        <Text type={onBack ? 'header' : 'title'} role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <OfflineMark />
+      </Row>
       {actions}
     </Row>
   );
@@ -48,5 +51,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.gap,
     pointerEvents: 'box-none',
   },
-  title: { flex: 1, paddingHorizontal: SPACE.tight },
+  words: { justifyContent: 'space-between', rowGap: 0, paddingLeft: SPACE.tight },
+  title: { flexShrink: 1 },
 });

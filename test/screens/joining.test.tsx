@@ -5,13 +5,14 @@ import { km } from '@/dev/seed/places';
 import { createRider } from '@/dev/seed/riders';
 import { bookedRide, postRide, storedSeat, takeSeat } from '@/dev/seed/rides';
 import { CANCEL_RIDE, EDIT_FARE, START_RIDE } from '@/domain/calls/rides';
+import { CREATE_ALERT } from '@/domain/calls/search';
 import { ACCEPT_SEAT } from '@/domain/calls/seats';
 import { findLink, joinLink, resultsLink } from '@/utils/links';
 
 import { expectText, tap } from '../support/gestures';
 import { dhakaMoment } from '../support/moments';
 import { openApp, setNetwork } from '../support/phone';
-import { pickMoment } from '../support/planning-gestures';
+import { pastePoint, pickMoment } from '../support/planning-gestures';
 
 const JOURNEY = { pickup: km(0), drop: km(5), window: null, womenOnly: false };
 
@@ -65,6 +66,40 @@ test('a joiner asks for a seat, and sees the host’s accept as it happens', asy
 
   await expectText('Give up my seat');
   expect(screen.getByLabelText('You: ৳75 for 5 km')).toBeOnTheScreen();
+});
+
+test('a joiner moves her pickup before asking, and is quoted for the new stretch', async () => {
+  const { rideId, joiner } = await openRide();
+  await openApp(joiner, joinLink(rideId, JOURNEY));
+
+  await tap('Change pickup or drop');
+  await pastePoint('Your pickup', km(1));
+  await tap('Done');
+
+  await expectText(/at most ৳60/);
+  await tap('Request to join');
+  await expectText('Waiting for the host’s answer.');
+  expect(await storedSeat(rideId, joiner)).toMatchObject({ pickup: { offsetM: 1000 } });
+});
+
+test('a ride that has filled since she heard of it leads to another search', async () => {
+  const { rideId } = await bookedRide({ seatsTotal: 1 });
+  await openApp(await createRider(), joinLink(rideId, JOURNEY));
+
+  await tap('Find another ride');
+  await tap('Search');
+
+  await expectText('No rides on your route');
+});
+
+test('an alert that she has set shows under the results, and is not offered twice', async () => {
+  const { joiner } = await openRide();
+  await callAs(joiner, CREATE_ALERT, { alertId: 'earlier', journey: JOURNEY });
+
+  await openApp(joiner, resultsLink(JOURNEY));
+
+  await expectText('See my alerts');
+  expect(screen.queryByText('Tell me when one appears')).toBeNull();
 });
 
 test('a fare raised while she looks is shown to her before any request is made', async () => {

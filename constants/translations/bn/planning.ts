@@ -53,6 +53,11 @@ export const home: typeof en.home = {
   noRides: 'সামনে কোনো রাইড নেই। আপনার পথের কাউকে খুঁজুন, অথবা নিজেই রাইড দিন।',
   requests_one: '{{count}}টি অনুরোধ',
   requests_other: '{{count}}টি অনুরোধ',
+  showAll: 'সব {{rides}}টি রাইড দেখুন',
+  showFewer: 'কম দেখুন',
+  clockTitle: 'ফোনের ঘড়ি ঠিক নেই',
+  clockMessage:
+    'ফোনের সেটিংসে অটোমেটিক সময় ও টাইম জোন চালু করুন। নইলে রাইড আর রিমাইন্ডার মিস হতে পারে।',
   rideAgain: 'আবার যাব',
   returnTrip: 'ফিরতি পথ',
   backToTrip: 'লাইভ ট্রিপে ফিরুন',

@@ -51,6 +51,11 @@ export const home = {
   noRides: 'No rides yet. Find someone going your way, or offer your own.',
   requests_one: '{{count}} request',
   requests_other: '{{count}} requests',
+  showAll: 'Show all {{rides}} rides',
+  showFewer: 'Show fewer',
+  clockTitle: 'Your phone’s clock is wrong',
+  clockMessage:
+    'Turn on automatic time and time zone in its settings, or you may miss rides and reminders.',
   rideAgain: 'Ride again',
   returnTrip: 'Return trip',
   backToTrip: 'Back to live trip',

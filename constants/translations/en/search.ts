@@ -12,13 +12,14 @@ export const find = {
   walk: '{{distance}} walk',
   noneTitle: 'No rides on your route',
   noneHint: 'Nobody has posted one yet. Offer it yourself, or we can watch for you.',
+  noneSuits: 'None of these suits you?',
   offerRoute: 'Offer this route',
   tellMe: 'Tell me when one appears',
 };
 
 export const alerts = {
   title: 'Ride alerts',
-  set: 'We’ll tell you when a ride appears on this route in this time.',
+  set: 'We’ll tell you when a ride appears on this route in this time. If Pothmil is closed, the notice waits behind the bell on Home.',
   see: 'See my alerts',
   intro: 'Each alert ends with its time window. You can have up to 10.',
   remove: 'Remove alert',

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@/domain/time';
 
 import { bookedCommute, commuteUnderWay, finishedCommute } from '../../seed/commute';
-import { askForSeat } from '../../seed/rides';
+import { pinAt } from '../../seed/places';
+import { askForSeat, postRide } from '../../seed/rides';
 import type { Scene } from '../scene';
 
 export const homeScenes: Scene[] = [
@@ -21,6 +22,27 @@ export const homeScenes: Scene[] = [
     async play({ open, see }) {
       await open('/');
       await see('home.noRides');
+    },
+  },
+  {
+    name: 'home-repeating',
+    as: 'tanvir',
+    async play({ cast, locale, open, page, t }) {
+      const pins = ['Mirpur 10', 'Gulshan 1'].map((name) => pinAt(name, locale));
+      for (let day = 1; day <= 5; day++) {
+        await postRide(cast.tanvir, { pins, departAt: Date.now() + day * DAY_MS });
+      }
+      await open('/');
+      await page.getByText(t('home.showAll', { rides: 5 })).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'home-wrong-clock',
+    as: 'nusrat',
+    async play({ open, see, page }) {
+      await page.clock.setSystemTime(Date.now() + DAY_MS);
+      await open('/');
+      await see('home.clockTitle');
     },
   },
   {

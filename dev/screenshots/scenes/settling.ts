@@ -13,6 +13,15 @@ async function openSettleUp({ cast, open, see }: Stage): Promise<void> {
 export const settlingScenes: Scene[] = [
   { name: 'settle-joiner', as: 'nusrat', play: openSettleUp },
   {
+    name: 'settle-offline',
+    as: 'nusrat',
+    async play(stage) {
+      await openSettleUp(stage);
+      await stage.goOffline();
+      await stage.see('common.offline');
+    },
+  },
+  {
     name: 'settle-transfer',
     as: 'nusrat',
     async play(stage) {
