@@ -10,6 +10,7 @@ function setting(name: string): string {
 export default function productionConfig({ config }: ConfigContext): ConfigContext['config'] {
   setting('EXPO_PUBLIC_FIREBASE_API_KEY');
   setting('EXPO_PUBLIC_FIREBASE_PROJECT_ID');
+  setting('EXPO_PUBLIC_SUPPORT_PHONE');
 
   return {
     ...config,

@@ -26,6 +26,7 @@ registerRootComponent(
       crashReporter: createCrashlyticsReporter(),
       faceCounter: mlkitFaceCounter,
       tracker: locationTracker,
+      supportPhone: String(process.env.EXPO_PUBLIC_SUPPORT_PHONE),
     },
     { MapView: NativeMapView, TimePicker: NativeTimePicker, AdSlot: () => null },
   ),

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { createEmulatedFirebase } from './emulated-firebase';
 import { withDevMenu } from './menu/with-dev-menu';
 import type * as Phone from './phone';
+import { SUPPORT_PHONE } from './project';
 import { PlaceholderAd } from './stand-ins/ad-slot';
 import { fakeBilling } from './stand-ins/billing';
 import { terminalCrashReporter } from './stand-ins/crash-reporter';
@@ -28,6 +29,7 @@ const App = createApp(
     crashReporter: terminalCrashReporter,
     faceCounter: fakeFaceCounter,
     tracker: simulatedDrive,
+    supportPhone: SUPPORT_PHONE,
   },
   { ...device.views, AdSlot: PlaceholderAd },
 );

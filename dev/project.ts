@@ -4,6 +4,9 @@ import config from '@/firebase.dev.json';
 /** A `demo-` project exists only in the emulators, so it needs no account or key. */
 export const DEV_PROJECT = { projectId: 'demo-pothmil', apiKey: 'demo-key' };
 
+/** No network has given this number out. */
+export const SUPPORT_PHONE = '01000000000';
+
 export const LOOPBACK = '127.0.0.1';
 
 export const PORT = {

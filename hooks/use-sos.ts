@@ -12,13 +12,13 @@ import {
   type SosStage,
   sosStage,
 } from '@/domain/raised-sos';
-import { unreached } from '@/domain/sos';
+import { EMERGENCY_NUMBER, unreached } from '@/domain/sos';
 import { sosText } from '@/domain/sos-text';
 import { reportFailure } from '@/services/failures';
 import { untilInFront } from '@/services/foreground';
 import { newId } from '@/services/ids';
 import { parts } from '@/services/parts';
-import { dialEmergencyNumber, openComposer } from '@/services/telephony';
+import { dial, openComposer } from '@/services/telephony';
 import { within } from '@/utils/within';
 
 import type { Mutation } from './use-call';
@@ -109,5 +109,5 @@ export function useTextFromPhone(): Mutation<KnownSos> {
 }
 
 export function useEmergencyCall(): Mutation {
-  return useMutation({ mutationFn: dialEmergencyNumber });
+  return useMutation({ mutationFn: () => dial(EMERGENCY_NUMBER) });
 }

@@ -14,6 +14,8 @@ export type Parts = {
   crashReporter: CrashReporter;
   faceCounter: FaceCounter;
   tracker: Tracker;
+  /** Where riders reach an operator. */
+  supportPhone: string;
 };
 
 // Held here and not in a React context, because the background location task runs with no React tree.

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -14,7 +15,7 @@ const JPEG_QUALITY = 0.7;
 const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
 /** A photo shrunk for upload, and what the phone's own check found wrong with it. */
-export type Shot = { uri: string; jpegBase64: string; fault: FaceFault | null };
+export type Shot = { jpegBase64: string; fault: FaceFault | null };
 
 /** Android 9 and older also ask for storage as the camera opens, and a no to that arrives as an error. */
 function refuseForCamera({ code }: { code?: string }): never {
@@ -34,10 +35,16 @@ async function shrink(photoUri: string): Promise<ImageResult> {
   return small.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
 }
 
+/** Each file is deleted once it is read, so that no selfie outlives its account on the phone. */
 async function toShot(photo: ImagePicker.ImagePickerAsset): Promise<Shot> {
-  const { uri, base64 } = await shrink(photo.uri).catch(refuseForCamera);
+  const { uri, base64 } = await shrink(photo.uri)
+    .finally(() => new File(photo.uri).delete())
+    .catch(refuseForCamera);
+  const faces = await parts()
+    .faceCounter.count(uri)
+    .finally(() => new File(uri).delete());
   if (!base64) throw new Refusal('camera_failed');
-  return { uri, jpegBase64: base64, fault: faceFault(await parts().faceCounter.count(uri)) };
+  return { jpegBase64: base64, fault: faceFault(faces) };
 }
 
 /** Null if the user left the camera without taking a photo. */

@@ -2,7 +2,6 @@ import * as SMS from 'expo-sms';
 import { Linking } from 'react-native';
 
 import { Refusal } from '@/domain/refusal';
-import { EMERGENCY_NUMBER } from '@/domain/sos';
 
 export type SmsDraft = { to: { phone: string }[]; text: string };
 
@@ -16,9 +15,9 @@ export async function openComposer({ to, text }: SmsDraft): Promise<void> {
   }
 }
 
-export async function dialEmergencyNumber(): Promise<void> {
+export async function dial(number: string): Promise<void> {
   try {
-    await Linking.openURL(`tel:${EMERGENCY_NUMBER}`);
+    await Linking.openURL(`tel:${number}`);
   } catch {
     throw new Refusal('no_dialler');
   }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SupportRow } from '@/components/settings/support-row';
 import { Banner } from '@/components/ui/banner';
 import { Row } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
@@ -29,6 +30,7 @@ export default function GenderScreen(): ReactNode {
           </Text>
           <Text tone="muted">{t('gender.fixed')}</Text>
         </HeroCard>
+        <SupportRow />
         <Text tone="muted">{t('gender.unchecked')}</Text>
       </Screen>
     );

@@ -8,6 +8,7 @@ import { NotificationsSheet } from '@/components/settings/notifications-sheet';
 import { ProfileCard } from '@/components/settings/profile-card';
 import { RidesSection, SafetySection } from '@/components/settings/riding-sections';
 import { SignOutSheet } from '@/components/settings/sign-out-sheet';
+import { SupportRow } from '@/components/settings/support-row';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -65,6 +66,7 @@ export default function SettingsScreen(): ReactNode {
           title={t('settings.notifications')}
           onPress={() => setSheet('notifications')}
         />
+        <SupportRow />
         {LEGAL_PAGES.map((page) => (
           <ListRow
             key={page}

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SupportRow } from '@/components/settings/support-row';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -25,6 +26,7 @@ export default function LegalScreen(): ReactNode {
           <Text>{body}</Text>
         </Card>
       ))}
+      <SupportRow />
     </Screen>
   );
 }

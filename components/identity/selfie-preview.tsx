@@ -27,7 +27,7 @@ export function SelfiePreview({ selfie }: { selfie: SelfieTaking }): ReactNode {
       <View style={[styles.frame, shot && styles.wholePhoto]}>
         {shot ? (
           <Image
-            source={{ uri: shot.uri }}
+            source={{ uri: `data:image/jpeg;base64,${shot.jpegBase64}` }}
             alt={t('selfie.preview')}
             cachePolicy="none"
             contentFit="contain"

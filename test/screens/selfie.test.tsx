@@ -32,6 +32,15 @@ describe('the selfie', () => {
     expect(camera.shrunkTo).toEqual({ height: 640 });
   });
 
+  test('leaves no file on the phone', async () => {
+    await launchApp(await atSelfieStep());
+
+    await tap('Open camera');
+
+    await expectText('Use this selfie');
+    expect(camera.deleted).toEqual(['file:///camera.jpg', 'file:///small.jpg']);
+  });
+
   test('cannot be sent with two faces in it', async () => {
     await launchApp(await atSelfieStep(), countingFaces(2));
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { db } from '@/dev/functions/dev-server';
 import { createRider, subscribed } from '@/dev/seed/riders';
@@ -16,6 +17,15 @@ describe('Settings', () => {
 
     await expectText('4.8 from 12 ratings');
     await expectText(/not an ID check/);
+  });
+
+  test('calls support', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openApp(await createRider(), '/settings');
+
+    await tap('Call Pothmil support');
+
+    await waitFor(() => expect(openURL).toHaveBeenCalledWith(`tel:${phone.parts.supportPhone}`));
   });
 
   test('changes the name', async () => {

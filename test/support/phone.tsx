@@ -11,7 +11,7 @@ import { NativeTimePicker } from '@/components/time/native-time-picker';
 import { createApp } from '@/create-app';
 import { createEmulatedFirebase } from '@/dev/emulated-firebase';
 import { devServer } from '@/dev/functions/dev-server';
-import { LOOPBACK } from '@/dev/project';
+import { LOOPBACK, SUPPORT_PHONE } from '@/dev/project';
 import { PlaceholderAd } from '@/dev/stand-ins/ad-slot';
 import { fakeBilling } from '@/dev/stand-ins/billing';
 import { useStandInChoices } from '@/dev/stand-ins/choices';
@@ -78,6 +78,7 @@ export async function launchApp(user = null, parts = {}) {
     crashReporter: silentCrashReporter,
     faceCounter: fakeFaceCounter,
     tracker: locationTracker,
+    supportPhone: SUPPORT_PHONE,
     ...parts,
   });
 }

@@ -176,7 +176,7 @@ export const refusals: typeof en.refusals = {
   no_trusted_contact: 'আগে একজন বিশ্বস্ত কন্টাক্ট বেছে নিন।',
   location_still_off: 'লোকেশন এখনো বন্ধ। ফোনের সেটিংস থেকেও চালু করতে পারেন।',
   no_sms_app: 'ফোনের এসএমএস অ্যাপ খোলা যায়নি।',
-  no_dialler: 'ডায়ালার খোলা যায়নি। নিজে ৯৯৯ ডায়াল করুন।',
+  no_dialler: 'ডায়ালার খোলা যায়নি। নম্বরটি নিজে ডায়াল করুন।',
   report_reason_missing: 'কী হয়েছে বেছে নিন।',
   report_too_long: 'সর্বোচ্চ ১,০০০ অক্ষর লিখুন।',
 };

@@ -24,6 +24,7 @@ export const settings: typeof en.settings = {
   subscription: 'সাবস্ক্রিপশন',
   subscribedUntil: '{{at, date}} পর্যন্ত চালু',
   notifications: 'নোটিফিকেশন',
+  callSupport: 'পথমিল সাপোর্টে কল করুন',
   notificationsHint: 'ফোনের সেটিংসেও পথমিলের নোটিফিকেশন চালু থাকতে হবে।',
   choices: {
     rides: { title: 'রাইডের খবর', detail: 'অনুরোধ, উত্তর, পেমেন্ট আর অ্যালার্ট' },

@@ -175,7 +175,7 @@ export const refusals = {
   no_trusted_contact: 'Choose a trusted contact first.',
   location_still_off: 'Location is still off. You can also turn it on in the phone’s settings.',
   no_sms_app: 'This phone’s SMS app didn’t open.',
-  no_dialler: 'The dialler didn’t open. Dial 999 yourself.',
+  no_dialler: 'The dialler didn’t open. Dial the number yourself.',
   report_reason_missing: 'Choose what happened.',
   report_too_long: 'Use at most 1,000 characters.',
 };

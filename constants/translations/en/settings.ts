@@ -22,6 +22,7 @@ export const settings = {
   subscription: 'Subscription',
   subscribedUntil: 'Active until {{at, date}}',
   notifications: 'Notifications',
+  callSupport: 'Call Pothmil support',
   notificationsHint: 'Your phone must also allow Pothmil to notify you.',
   choices: {
     rides: { title: 'Ride news', detail: 'Requests, answers, payments and alerts' },

@@ -3,7 +3,7 @@ const mockCamera = {};
 /**
  * The phone's camera. `photo` is the JPEG, in base64, that it takes next. With `hasPendingPhoto`,
  * Android holds one from before it killed the app. `shrunkTo` is the size that the app asked for.
- * Opening it fails with `errorCode`, if there is one.
+ * Opening it fails with `errorCode`, if there is one. `deleted` lists the files that the app has removed.
  */
 export const camera = mockCamera;
 
@@ -43,6 +43,12 @@ jest.mock('expo-image-manipulator', () => {
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
 });
 
+jest.mock('expo-file-system', () => ({
+  File: function (uri) {
+    return { delete: () => mockCamera.deleted.push(uri) };
+  },
+}));
+
 beforeEach(() => {
   Object.assign(camera, {
     isAllowed: true,
@@ -50,5 +56,6 @@ beforeEach(() => {
     photo: null,
     hasPendingPhoto: false,
     shrunkTo: null,
+    deleted: [],
   });
 });
