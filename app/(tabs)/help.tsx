@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TopicTiles } from '@/components/help/topic-tiles';
+import { SupportRow } from '@/components/settings/support-row';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -13,6 +14,7 @@ export default function HelpScreen(): ReactNode {
     <Screen isTab title={t('common.tabs.help')}>
       <Text tone="muted">{t('help.intro')}</Text>
       <TopicTiles />
+      <SupportRow />
       <ListRow
         icon="sparkles"
         title={t('subscription.title')}

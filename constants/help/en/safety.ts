@@ -54,6 +54,12 @@ It stops when you get off or the ride ends. We keep only your latest position, a
 
 A report may not be read at once. If you are in danger, call 999.`,
   },
+  support: {
+    title: 'How do I reach an operator?',
+    body: `In Help or Settings, tap **${words.settings.callSupport}**. It is an ordinary phone call, so it needs no internet.
+
+It is not an emergency line. If you are in danger, call 999.`,
+  },
   deleting: {
     title: 'How do I delete my account?',
     body: `In Settings, tap **${words.deleteAccount.title}**. You can’t while you are on a ride.
