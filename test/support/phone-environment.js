@@ -2,6 +2,7 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   timers = [];
+  isOver = false;
 
   async setup() {
     await super.setup();
@@ -11,7 +12,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     for (const start of [setTimeout, setInterval]) {
       this.global[start.name] = (...args) => {
         const timer = start(...args);
-        this.timers.push(timer);
+        if (this.isOver) clearTimeout(timer);
+        else this.timers.push(timer);
         return timer;
       };
     }
@@ -19,7 +21,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
 
   /** react-query and Firestore set timers minutes ahead, which would keep Jest from exiting. */
   async teardown() {
-    this.timers.forEach(clearTimeout);
+    this.isOver = true;
+    this.timers.splice(0).forEach(clearTimeout);
     await super.teardown();
   }
 };
