@@ -82,7 +82,7 @@ describe('raising an SOS', () => {
 
     const [text] = await textsSentTo(db, AMMU);
     expect(text.slice(0, 67)).toContain('23.78102,90.41651');
-    expect(text).toContain('সাহায্য চাইছেন');
+    expect(text).toContain('বিপদে আছেন');
   });
 
   test.each(['<b>Rumi</b>', '{{phone}}', '$t(sos.safe)'])(

@@ -19,7 +19,7 @@ The same happens if our SMS fails, or we don’t answer within 8 seconds. **${wo
     title: 'How can my family follow my trip?',
     body: `On the live trip, tap **${words.tripLink.title}**. Text the link to your trusted contact, or send it with any app. They need no account. Making the link needs internet.
 
-Anyone with the link sees where you are, the route, the host’s name, the vehicle and any SOS of yours. Your position is hidden once you get off or the host ends the ride. The link stops working 2 hours after the ride ends. To stop it sooner, tap **${words.tripLink.revoke}**.`,
+Anyone with the link sees where you are, the route, the host’s name, the vehicle and any SOS of yours. Your location is hidden once you get off or the host ends the ride. The link stops working 2 hours after the ride ends. To stop it sooner, tap **${words.tripLink.revoke}**.`,
   },
   contacts: {
     title: 'What are emergency and trusted contacts?',
@@ -43,7 +43,7 @@ Riders never see your selfie, your contacts or the number that you sign in with.
     title: 'When is my location shared?',
     body: `During a ride, your phone sends it every 15 seconds, in the background too. It starts only once you open Pothmil on that ride and allow location. The people riding with you and anyone with your trip link can see it. An SOS also carries it.
 
-It stops when you get off or the ride ends. We keep only your latest position, and delete it 2 hours after the end. The position in an SOS stays with that SOS.`,
+It stops when you get off or the ride ends. We keep only your latest location, and delete it 2 hours after the end. The location in an SOS stays with that SOS.`,
   },
   report: {
     title: 'How do I block or report someone?',

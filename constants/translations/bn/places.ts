@@ -1,19 +1,19 @@
 import type * as en from '../en/places';
 
 export const places: typeof en.places = {
-  placeholder: 'জায়গা বাছুন',
+  placeholder: 'জায়গা বেছে নিন',
   searchLabel: 'জায়গা খুঁজুন',
   searchPlaceholder: 'জায়গার নাম বা কো-অর্ডিনেট',
   current: 'আমি এখন যেখানে আছি',
   onMap: 'ম্যাপে দেখিয়ে দিন',
   adjust: 'পিন সরান বা নাম বদলান',
   coordinates: 'এই কো-অর্ডিনেট নিন',
-  recent: 'সম্প্রতি বাছা',
-  near: '{{place}}-এর কাছে',
+  recent: 'আগের জায়গাগুলো',
+  near: '{{place}} এলাকার কাছে',
   noneTitle: 'এই নামে কোনো জায়গা পাইনি',
   noneHint:
     'কাছের কোনো মোড়ের নাম লিখুন, অথবা ম্যাপে পিন বসান। ম্যাপের ছোট লিংকে কো-অর্ডিনেট থাকে না, তাই সংখ্যাগুলো পেস্ট করুন।',
-  pinHint: 'পিন সরাতে ম্যাপে চাপ দিন।',
+  pinHint: 'পিন সরাতে ম্যাপে চাপুন।',
   label: 'জায়গার নাম',
   labelHint: 'অন্য যাত্রীরা এই নামটি দেখবেন।',
   use: 'এই জায়গা নিন',
@@ -21,7 +21,7 @@ export const places: typeof en.places = {
 
 export const savedPlaces: typeof en.savedPlaces = {
   title: 'সেভ করা জায়গা',
-  intro: 'জায়গা বাছার সময় এগুলো সবার আগে থাকে, ইন্টারনেট না থাকলেও।',
+  intro: 'জায়গা বেছে নেওয়ার সময় এগুলো সবার আগে থাকে, ইন্টারনেট না থাকলেও।',
   home: 'বাসা',
   work: 'অফিস',
   notSet: 'এখনো ঠিক করা হয়নি',
@@ -36,7 +36,7 @@ export const refusals: typeof en.refusals = {
   outside_bangladesh: 'জায়গাটি বাংলাদেশের বাইরে।',
   label_missing: 'জায়গাটির একটা নাম দিন।',
   label_too_long: 'নাম ৮০ অক্ষরের মধ্যে রাখুন।',
-  place_missing: 'একটি জায়গা বাছুন।',
+  place_missing: 'একটি জায়গা বেছে নিন।',
   location_denied:
     'পথমিলকে লোকেশনের অনুমতি দেওয়া নেই। জায়গার নাম লিখুন, অথবা ফোনের সেটিংস থেকে অনুমতি দিন।',
   location_unknown: 'ফোন আপনার লোকেশন পাচ্ছে না। জায়গার নাম লিখুন।',

@@ -8,20 +8,20 @@ export const plan: typeof en.plan = {
   later: 'পরে',
   between: '{{from}} থেকে {{to}}',
   womenOnly: 'শুধু নারীদের জন্য',
-  womenOnlyLocked: 'নারীদের রাইড ব্যবহার করতে আপনার জেন্ডার জানান।',
+  womenOnlyLocked: 'নারীদের রাইডে যেতে চাইলে আপনার জেন্ডার জানান।',
   addContact: 'জরুরি কন্টাক্ট যোগ করুন',
 };
 
 export const offer: typeof en.offer = {
   title: 'রাইড দিন',
   blockedTitle: 'রাইডের আগে আর একটি ধাপ',
-  blockedHint: 'পথমিলে সবাই যাচাই করা, আর সবারই একজন জরুরি কন্টাক্ট থাকে।',
+  blockedHint: 'পথমিলে সবাইকে যাচাই করা হয়, আর সবারই জরুরি কন্টাক্ট লাগে।',
   via: 'কোন পথ ধরে',
   viaHint: 'যে রাস্তায় যাবেন তার সর্বোচ্চ ৩টি জায়গা যোগ করুন। তাতে বেশি যাত্রী আপনাকে পাবেন।',
   otherVia: 'অন্য জায়গা',
   departure: 'ছাড়ার সময়',
   seeSubscription: 'সাবস্ক্রিপশন দেখুন',
-  repeat: 'প্রতি কর্মদিবসে দিন',
+  repeat: 'অফিসের দিনে রিপিট',
   days: 'কোন কোন দিন',
   repeatHint: '{{until, date}} পর্যন্ত এই দিনগুলোতে একটি করে রাইড। প্রতিটি আলাদা করে বাতিল করা যাবে।',
   weekdays: {
@@ -39,11 +39,11 @@ export const offer: typeof en.offer = {
   moreSeats: 'আসন বাড়ান',
   crowded: 'এতে আপনি ছাড়া সাধারণত {{usual}} জন বসতে পারেন।',
   fare: 'মোট ভাড়া (টাকা)',
-  fareHint: 'পুরো পথের ভাড়া। আপনিসহ সবাই মিলে ভাগ করবেন।',
-  fareEstimate: '{{distance}} পথে আনুমানিক {{estimate}} টাকা। আপনিসহ সবাই মিলে ভাগ করবেন।',
+  fareHint: 'পুরো গাড়ির ভাড়া, জনপ্রতি নয়। আপনিসহ সবাই মিলে ভাগ করবেন।',
+  fareEstimate: '{{distance}} পথে প্রায় {{estimate}} টাকা। আপনিসহ সবাই মিলে ভাগ করবেন।',
   womenOnlyHint: 'যাঁরা নিজেকে নারী বলে জানিয়েছেন, শুধু তাঁরাই দেখতে ও উঠতে পারবেন।',
   inAll: 'মোট {{amount}} টাকা',
-  checkAbove: 'উপরে লাল লেখাগুলো দেখুন।',
+  checkAbove: 'ওপরে লাল লেখাগুলো দেখুন।',
   post: 'রাইড পোস্ট করুন',
 };
 
@@ -53,22 +53,22 @@ export const home: typeof en.home = {
   noRides: 'সামনে কোনো রাইড নেই। আপনার পথের কাউকে খুঁজুন, অথবা নিজেই রাইড দিন।',
   requests_one: '{{count}}টি অনুরোধ',
   requests_other: '{{count}}টি অনুরোধ',
-  showAll: 'সব {{rides}}টি রাইড দেখুন',
+  showAll: 'সব রাইড দেখুন ({{rides}}টি)',
   showFewer: 'কম দেখুন',
   clockTitle: 'ফোনের ঘড়ি ঠিক নেই',
   clockMessage:
-    'ফোনের সেটিংসে অটোমেটিক সময় ও টাইম জোন চালু করুন। নইলে রাইড আর রিমাইন্ডার মিস হতে পারে।',
+    'ফোনের সেটিংসে অটোমেটিক সময় ও টাইম জোন চালু করুন। না হলে রাইড আর রিমাইন্ডার মিস হতে পারে।',
   rideAgain: 'আবার যাব',
   returnTrip: 'ফিরতি পথ',
   backToTrip: 'লাইভ ট্রিপে ফিরুন',
   lastRide: 'আপনার শেষ রাইড',
-  lastRideHint: 'ভাড়া মেটানো, রেটিং আর SOS',
+  lastRideHint: 'ভাড়া পরিশোধ, রেটিং আর SOS',
   waiting: 'পাঠানোর অপেক্ষায়',
   waitingHint: 'ইন্টারনেট পেলেই পোস্ট হয়ে যাবে। পথমিল খোলা রাখুন।',
   notPosted: 'পোস্ট হয়নি',
   postAgain: 'আবার পোস্ট করুন',
   discardTitle: 'রাইডটি বাদ দেবেন?',
-  discardMessage: 'এই ফোন থেকে এটি আর পাঠানো হবে না।',
+  discardMessage: 'এই ফোন থেকে এটা আর পাঠানো হবে না।',
   discardConfirm: 'হ্যাঁ, বাদ দিন',
 };
 
@@ -82,6 +82,6 @@ export const history: typeof en.history = {
   },
   noneTitle: 'আগের কোনো রাইড নেই',
   noneHint: 'আপনার রাইড আর ভাড়ার ভাগ এখানে জমা থাকবে।',
-  settledTitle: 'সব মিটে গেছে',
+  settledTitle: 'সব হিসাব শেষ',
   settledHint: 'এখানে কিছু বাকি নেই।',
 };

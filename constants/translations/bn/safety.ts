@@ -4,10 +4,10 @@ export const sos: typeof en.sos = {
   title: 'SOS',
   send: 'SOS পাঠান',
   hold: 'SOS পাঠাতে ২ সেকেন্ড চেপে ধরুন',
-  keepHolding: 'বৃত্ত পূর্ণ হওয়া পর্যন্ত চেপে ধরে রাখুন',
+  keepHolding: 'গোল দাগ না ভরা পর্যন্ত চেপে ধরে রাখুন',
   open: 'আপনার SOS চালু আছে। দেখতে চাপুন',
   call: '৯৯৯-এ কল করুন',
-  textFromPhone: 'আমার ফোন থেকে এসএমএস দিন',
+  textFromPhone: 'নিজের ফোন থেকে এসএমএস দিন',
   stage: {
     ready: {
       title: 'বিপদে পড়েছেন?',
@@ -31,11 +31,11 @@ export const sos: typeof en.sos = {
     },
     sendingSafe: {
       title: 'জানাচ্ছি যে আপনি নিরাপদ…',
-      hint: 'একই কন্টাক্টদের এসএমএসে জানাচ্ছি যে আপনার আর সাহায্য লাগবে না।',
+      hint: 'ওই কন্টাক্টদের এসএমএসে জানাচ্ছি যে আপনার আর সাহায্য লাগবে না।',
     },
     safe: {
       title: 'আপনি নিরাপদ জেনে ভালো লাগল',
-      hint: 'একই কন্টাক্টদের এসএমএসে তা জানিয়ে দিয়েছি।',
+      hint: 'ওই কন্টাক্টদের এসএমএসে তা জানিয়ে দিয়েছি।',
     },
     safeUntold: {
       title: 'তাঁদের জানান যে আপনি নিরাপদ',
@@ -49,7 +49,7 @@ export const sos: typeof en.sos = {
     sent: 'গেছে',
     failed: 'যায়নি',
   },
-  tell999: '৯৯৯-কে যা বলবেন',
+  tell999: '৯৯৯-এ যা বলবেন',
   noPosition: 'আপনার ফোন লোকেশন খুঁজে পায়নি।',
   safe: 'আমি নিরাপদ আছি',
   safeQuestion: 'কন্টাক্টদের জানাব যে আর সাহায্য লাগবে না?',
@@ -57,13 +57,13 @@ export const sos: typeof en.sos = {
 };
 
 export const safetySms: typeof en.safetySms = {
-  sos: 'SOS! {{where}} {{name}} সাহায্য চাইছেন। {{at, clock}}, {{at, date}}। কল করুন {{phone}} বা 999। পথমিল',
+  sos: 'SOS! {{where}} {{name}} বিপদে আছেন। {{at, clock}}, {{at, date}}। কল করুন {{phone}} বা 999। পথমিল',
   lateSos:
     'দেরিতে আসা SOS: {{where}} {{name}} সাহায্য চেয়েছিলেন ({{at, clock}}, {{at, date}})। খবরটি এইমাত্র পৌঁছেছে। কল করুন {{phone}}। পথমিল',
   oldPosition: '{{link}} (শেষ জানা লোকেশন, {{at, clock}}, {{at, date}})',
   noPosition: 'লোকেশন জানা যায়নি।',
-  safe: '{{name}} জানিয়েছেন: আমি এখন নিরাপদ। পথমিল',
-  tripLink: '{{url}} {{name}} আপনার সাথে পথমিলের ট্রিপ শেয়ার করেছেন।',
+  safe: '{{name}}: আমি এখন নিরাপদ আছি। পথমিল',
+  tripLink: '{{url}} {{name}} পথমিলে ট্রিপ শেয়ার করেছেন।',
 };
 
 export const trip: typeof en.trip = {
@@ -77,7 +77,7 @@ export const trip: typeof en.trip = {
   hoursAgo_other: '{{count}} ঘণ্টারও আগের লোকেশন',
   noPosition: 'এখনো লোকেশন আসেনি',
   host: 'হোস্ট',
-  vehicle: 'গাড়ি',
+  vehicle: 'যানবাহন',
 };
 
 export const liveTrip: typeof en.liveTrip = {
@@ -90,11 +90,11 @@ export const liveTrip: typeof en.liveTrip = {
   ownPositionStale: 'আপনার লোকেশন যাচ্ছে না। ফোনের লোকেশন আর মোবাইল ডেটা চালু আছে কি না দেখুন।',
   disclosureTitle: 'রাইডে আপনার লোকেশন',
   disclosure:
-    'রাইড চলার সময় পথমিল প্রতি ১৫ সেকেন্ডে আপনার লোকেশন পাঠায়, অ্যাপ বন্ধ থাকলেও। রাইডের যাত্রীরা আর যাঁকে ট্রিপের লিংক দেবেন তিনি তা দেখবেন। কেউ আগে নামলে এটা দিয়েই ভাগ হিসাব হয়। আপনি নামলেই পাঠানো বন্ধ।',
+    'রাইড চলার সময় পথমিল প্রতি ১৫ সেকেন্ডে আপনার লোকেশন পাঠায়, অ্যাপ বন্ধ থাকলে বা ব্যবহার না করলেও। রাইডের যাত্রীরা আর যাঁকে ট্রিপের লিংক দেবেন তিনি তা দেখবেন। কেউ আগে নামলে এটা দিয়েই ভাগ হিসাব হয়। আপনি নামলেই পাঠানো বন্ধ।',
   agree: 'লোকেশনের অনুমতি দিন',
   deniedTitle: 'লাইভ ট্রিপে সঠিক লোকেশন লাগবে',
   deniedReason:
-    'এটা ছাড়া পরিবার ট্রিপ দেখতে পাবে না, SOS-এও আপনার লোকেশন যাবে না। তবে SOS পাঠানো যাবে।',
+    'এটা ছাড়া বাসার কেউ ট্রিপ দেখতে পাবেন না, SOS-এও আপনার লোকেশন যাবে না। তবে SOS পাঠানো যাবে।',
   offTitle: 'ফোনের লোকেশন বন্ধ আছে',
   switchOn: 'লোকেশন চালু করুন',
   serviceTitle: 'পথমিল লাইভ ট্রিপ',
@@ -117,7 +117,7 @@ export const tripLink: typeof en.tripLink = {
 
 export const tripPage: typeof en.tripPage = {
   title: 'পথমিল লাইভ ট্রিপ',
-  heading: '{{name}}-এর ট্রিপ',
+  heading: 'ট্রিপ: {{name}}',
   ended: 'ট্রিপ শেষ হয়েছে',
   endedHint: 'এই লিংকে আর কিছু দেখা যাবে না। চিন্তা হলে যিনি পাঠিয়েছেন তাঁকে কল করুন।',
   phase: {
@@ -132,13 +132,13 @@ export const tripPage: typeof en.tripPage = {
   openMap: 'ম্যাপে দেখুন',
   route: 'পথ',
   map: 'স্টপ থেকে স্টপে সোজা দাগে আঁকা পথ',
-  offline: 'পাতাটি আপডেট হচ্ছে না। আপনার ইন্টারনেট দেখুন।',
+  offline: 'পেজটি আপডেট হচ্ছে না। ইন্টারনেট চেক করুন।',
 };
 
 export const blocking: typeof en.blocking = {
   menu: 'ব্লক বা রিপোর্ট: {{name}}',
   block: 'ব্লক করুন',
-  blockHint: 'আর একসাথে রাইড মিলবে না।',
+  blockHint: 'তাঁর সাথে আর রাইড মিলবে না।',
   confirmTitle: '{{name}}-কে ব্লক করবেন?',
   confirmMessage:
     'আপনারা একে অন্যের রাইড দেখবেন না, তাঁকে জানানোও হবে না। আগে থেকে নেওয়া আসন বাতিল না করা পর্যন্ত থাকবে।',
@@ -176,7 +176,7 @@ export const refusals: typeof en.refusals = {
   no_trusted_contact: 'আগে একজন বিশ্বস্ত কন্টাক্ট বেছে নিন।',
   location_still_off: 'লোকেশন এখনো বন্ধ। ফোনের সেটিংস থেকেও চালু করতে পারেন।',
   no_sms_app: 'ফোনের এসএমএস অ্যাপ খোলা যায়নি।',
-  no_dialler: 'ডায়ালার খোলা যায়নি। নম্বরটি নিজে ডায়াল করুন।',
+  no_dialler: 'কল করার অ্যাপ খোলা যায়নি। নম্বরটি নিজে ডায়াল করুন।',
   report_reason_missing: 'কী হয়েছে বেছে নিন।',
   report_too_long: 'সর্বোচ্চ ১,০০০ অক্ষর লিখুন।',
 };

@@ -11,7 +11,6 @@ export const common = {
   continue: 'Continue',
   done: 'Done',
   save: 'Save',
-  edit: 'Edit',
   remove: 'Remove',
   discardTitle: 'Discard what you entered?',
   discardMessage: 'It hasn’t been saved.',

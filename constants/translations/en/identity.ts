@@ -109,7 +109,7 @@ export const refusals = {
   name_length: 'Enter a name of 2 to 40 letters.',
   camera_denied:
     'Pothmil needs the camera for the selfie that verifies you. Allow it in your phone’s settings. An older Android needs storage too.',
-  camera_failed: 'The camera didn’t give us a photo. Please try again.',
+  camera_failed: 'The camera didn’t take a photo. Please try again.',
   selfie_not_jpeg: 'We couldn’t read that as a JPEG photo. Please take another.',
   selfie_too_large: 'That photo is over 640 pixels or 200 KB. Please take another.',
   contact_name_length: 'Enter their name, in up to 40 letters.',

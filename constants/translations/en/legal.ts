@@ -66,7 +66,7 @@ export const legal = {
       },
       time: {
         heading: 'For how long',
-        body: 'Live positions and trip links go 2 hours after the ride ends. Messages and notices go after 30 days, and SOS events and closed reports after 180. The rest stays until you delete your account.',
+        body: 'Live locations and trip links go 2 hours after the ride ends. Messages and notices go after 30 days, and SOS events and closed reports after 180. The rest stays until you delete your account.',
       },
       deleting: {
         heading: 'Deleting it',

@@ -15,13 +15,14 @@ export const offer = {
   blockedTitle: 'One step before you ride',
   blockedHint: 'Everyone on Pothmil is verified and has an emergency contact.',
   via: 'Going via',
-  viaHint: 'Add up to 3 places on your real road, and more riders will find you.',
+  viaHint: 'Add up to 3 places that you will pass, and more riders will find you.',
   otherVia: 'Another place',
   departure: 'Departure',
   seeSubscription: 'See the subscription',
   repeat: 'Repeat on weekdays',
   days: 'Days',
-  repeatHint: 'One ride on each of these days until {{until, date}}. Each can be cancelled alone.',
+  repeatHint:
+    'One ride on each of these days until {{until, date}}. Each can be cancelled separately.',
   weekdays: {
     sun: 'Sun',
     mon: 'Mon',

@@ -76,7 +76,7 @@ export const hosting = {
   noteHint: 'Accepted riders see this.',
   plate: 'Vehicle’s plate',
   plateHint: 'It also shows on a shared trip link.',
-  startsFrom: 'Start opens: {{when}}',
+  startsFrom: 'Earliest start: {{when}}',
   start: 'Start ride',
   startTitle: 'Start the ride?',
   startMessage: 'Waiting requests are declined, and nobody else can join.',

@@ -29,7 +29,7 @@ export const sos = {
     },
     sendingSafe: {
       title: 'Telling them you are safe…',
-      hint: 'We are texting the same contacts that you no longer need help.',
+      hint: 'We are texting the same contacts to say that you no longer need help.',
     },
     safe: {
       title: 'Glad you are safe',
