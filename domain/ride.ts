@@ -103,6 +103,8 @@ export type RideSummary = Pick<
   rideStatus: RideStatus;
   /** Null for the host. */
   seatStatus: SeatStatus | null;
+  /** True for the host, and for a joiner who has or had a seat. */
+  tookPart: boolean;
   /** The host's stops, or the joiner's own pickup and drop. */
   pins: Pin[];
   seatsTaken: number;

@@ -7,6 +7,8 @@ import { documentSource, querySource, type Source } from './sources';
 
 /** Enough to find yesterday's two rides among a day's declined and withdrawn requests. */
 const RECENT_RIDES = 8;
+/** More than one, as some may be rides that the user only asked to join. */
+const LAST_ENDED_RIDES = 5;
 
 export function rideSource(rideId: string): Source<Ride | null> {
   return documentSource(paths.ride(rideId));
@@ -44,5 +46,13 @@ export function recentRidesSource(userId: string): Source<RideSummary[]> {
     where('rideStatus', 'in', ['in_progress', 'completed']),
     orderBy('departAt', 'desc'),
     limit(RECENT_RIDES),
+  ]);
+}
+
+/** Those that were completed or cancelled last, newest first. */
+export function lastEndedRidesSource(userId: string): Source<RideSummary[]> {
+  return querySource(paths.rideSummaries(userId), 'last-ended', [
+    orderBy('endedAt', 'desc'),
+    limit(LAST_ENDED_RIDES),
   ]);
 }

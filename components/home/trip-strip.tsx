@@ -4,20 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
 import { wasRidden } from '@/domain/commute';
-import { isTripOver } from '@/domain/trip-share';
-import { useRecentRides } from '@/hooks/use-history';
-import { useNow } from '@/hooks/use-now';
 import { useRidesAhead } from '@/hooks/use-ride';
+import { useRideJustLeft } from '@/hooks/use-ride-just-left';
 
 /** One tap back to the ride under way, or to one that has just ended and still has SOS. */
 export function TripStrip(): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
   const underWay = useRidesAhead().data?.find((ride) => ride.phase === 'travelling');
-  // A joiner whom the host marks as a no-show may be in the vehicle all the same.
-  const justLeft = useRecentRides()
-    .filter((ride) => wasRidden(ride) || ride.seatStatus === 'no_show')
-    .find((ride) => !isTripOver(ride, now));
+  const justLeft = useRideJustLeft();
 
   if (underWay) {
     return (
@@ -30,14 +24,16 @@ export function TripStrip(): ReactNode {
       />
     );
   }
+  if (!justLeft) return null;
+
+  const { rideId, rideStatus, seatStatus } = justLeft;
+  const status = rideStatus === 'cancelled' ? rideStatus : (seatStatus ?? rideStatus);
   return (
-    justLeft && (
-      <ListRow
-        icon="flag"
-        title={t('home.lastRide')}
-        detail={t('home.lastRideHint')}
-        onPress={() => router.navigate(`/ride/${justLeft.rideId}/settle`)}
-      />
-    )
+    <ListRow
+      icon="flag"
+      title={t('home.lastRide')}
+      detail={wasRidden(justLeft) ? t('home.lastRideHint') : t(`statuses.${status}`)}
+      onPress={() => router.navigate(`/ride/${rideId}${wasRidden(justLeft) ? '/settle' : ''}`)}
+    />
   );
 }

@@ -8,7 +8,14 @@ const LEAST_SETTLED_FIRST: PaymentStatus[] = ['unpaid', 'paid', 'confirmed'];
 
 type OwnPart = Pick<
   RideSummary,
-  'role' | 'seatStatus' | 'requestsWaiting' | 'share' | 'paymentStatus' | 'owes' | 'owed'
+  | 'role'
+  | 'seatStatus'
+  | 'tookPart'
+  | 'requestsWaiting'
+  | 'share'
+  | 'paymentStatus'
+  | 'owes'
+  | 'owed'
 > & { userId: string; stops: Pin[]; isUpcoming: boolean };
 
 function hostPart({ ride, seats }: RideState): OwnPart {
@@ -22,6 +29,7 @@ function hostPart({ ride, seats }: RideState): OwnPart {
     stops: ride.stops,
     isUpcoming: isBeforeStart(ride),
     seatStatus: null,
+    tookPart: true,
     requestsWaiting: seats.filter(isWaiting).length,
     share: ride.status === 'cancelled' ? 0 : ride.hostShare,
     paymentStatus: LEAST_SETTLED_FIRST.find((status) => statuses.includes(status)) ?? null,
@@ -38,6 +46,7 @@ function joinerPart(ride: Ride, seat: Seat): OwnPart {
     stops: [seat.pickup, seat.drop],
     isUpcoming: canReleaseSeat(ride, seat),
     seatStatus: seat.status,
+    tookPart: seat.acceptedAt !== null,
     requestsWaiting: 0,
     share: seat.shareAmount,
     paymentStatus,

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { waitFor } from '@testing-library/react-native';
 
 import { db } from '@/dev/functions/dev-server';
 import { setGatewayFault, textsSentTo } from '@/dev/functions/sms-outbox';
+import { callAs } from '@/dev/seed/call-as';
 import { addContact } from '@/dev/seed/riders';
-import { completedRide } from '@/dev/seed/rides';
+import { bookedRide, completedRide } from '@/dev/seed/rides';
 import { storedSosEvents } from '@/dev/seed/safety';
+import { CANCEL_RIDE } from '@/domain/calls/rides';
 import { MINUTE_MS } from '@/domain/time';
 import * as storage from '@/services/storage';
 
@@ -15,7 +16,7 @@ import { gps } from '../support/devices/location';
 import { composer } from '../support/devices/telephony';
 import { expectStored, expectText, tap } from '../support/gestures';
 import { AMMU, BHAIYA, openLiveTrip } from '../support/live-trip';
-import { openApp, restartApp, setNetwork } from '../support/phone';
+import { goTo, openApp, restartApp, setNetwork } from '../support/phone';
 import { expectComposer, sendSos } from '../support/sos-gestures';
 
 describe('when the phone fails', () => {
@@ -112,22 +113,36 @@ describe('when the network fails', () => {
 
     await restartApp();
 
-    await screen.findAllByRole('tab');
-    act(() => router.navigate(`/ride/${rideId}/sos`));
+    await goTo(`/ride/${rideId}/sos`);
     await expectText('SOS sent');
     expect(await textsSentTo(db, AMMU)).toHaveLength(1);
   });
 
   test('SOS works on Settle up after the host pressed End, even from a cold start offline', async () => {
-    const { rideId, joiner } = await completedRide();
+    const { joiner } = await completedRide();
     await addContact(joiner, { phone: AMMU });
     await openApp(joiner);
     await waitFor(async () =>
       expect(await AsyncStorage.getItem('phone-copy')).toContain('joinerStops'),
     );
     await restartApp('offline');
-    await screen.findAllByRole('tab');
-    act(() => router.navigate(`/ride/${rideId}/settle`));
+    await tap('Your last ride');
+
+    await sendSos();
+
+    await expectComposer([AMMU], 'Joya needs help');
+  });
+
+  test('SOS works after the host cancels at the kerb, even from a cold start offline', async () => {
+    const { rideId, host, joiner } = await bookedRide();
+    await addContact(joiner, { phone: AMMU });
+    await callAs(host, CANCEL_RIDE, { rideId });
+    await openApp(joiner);
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('phone-copy')).toContain('acceptedAt'),
+    );
+    await restartApp('offline');
+    await tap('Your last ride');
 
     await sendSos();
 
