@@ -3,7 +3,11 @@ const ios = require('jest-expo/ios/jest-preset');
 
 const support = (file) => `<rootDir>/test/support/${file}`;
 
-const shared = { modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'] };
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'],
+  // A global is slow to look up inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array'],
+};
 
 const onNode = {
   ...shared,
@@ -21,9 +25,15 @@ function onPhone({ watchPlugins, ...preset }) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@firebase/firestore|marked|github-slugger|@jsamr|'),
     ),
+    moduleNameMapper: {
+      // Expo Router imports this for toolbars that the app doesn't use, and it takes a second to load.
+      '^@expo/ui/jetpack-compose$': support('empty-module.js'),
+      ...preset.moduleNameMapper,
+    },
     resolver: support('resolver.js'),
     testEnvironment: support('phone-environment.js'),
     setupFilesAfterEnv: [
+      support('own-project.ts'),
       support('indexes/watch-app.ts'),
       support('phone-setup.ts'),
       support('database-setup.ts'),
@@ -32,8 +42,8 @@ function onPhone({ watchPlugins, ...preset }) {
 }
 
 module.exports = {
-  // The tests share one emulated database, which is emptied before each of them.
-  maxWorkers: 1,
+  // Each further worker makes the Functions emulator start more processes, of 150 MB each.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     { ...onNode, displayName: 'unit', testMatch: ['<rootDir>/**/__tests__/*.test.ts'] },
@@ -41,7 +51,11 @@ module.exports = {
       ...onNode,
       displayName: 'server',
       testMatch: ['<rootDir>/test/{server,rules,browser}/*.test.ts'],
-      setupFilesAfterEnv: [support('indexes/watch-server.ts'), support('database-setup.ts')],
+      setupFilesAfterEnv: [
+        support('server-setup.ts'),
+        support('indexes/watch-server.ts'),
+        support('database-setup.ts'),
+      ],
     },
     {
       ...onPhone(android),

@@ -2,14 +2,14 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { serverBuilds } from '@/scripts/server-builds';
+import type { BuildOptions } from 'esbuild';
 
 import { DEV_PROJECT } from './project';
 
-export const DEV_BUILDS = serverBuilds({
-  server: 'dev/functions/index.ts',
-  console: 'dev/admin/index.tsx',
-  outdir: 'dev/functions/lib',
-});
+/** Builds a server entry, and the console's dev entry, to where the Functions emulator looks. */
+export function emulatorBuilds(server: string): BuildOptions[] {
+  return serverBuilds({ server, console: 'dev/admin/index.tsx', outdir: 'dev/functions/lib' });
+}
 
 /** Starts the emulators, runs a command beside them, stops them, and exits with the command's result. */
 export async function runBesideEmulators(config: string, command: string): Promise<never> {
@@ -18,6 +18,8 @@ export async function runBesideEmulators(config: string, command: string): Promi
     shell: true,
     stdio: 'inherit',
     env: {
+      // The Firestore emulator does too little to repay Java's optimising compiler.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       ...process.env,
       // Stops Google's libraries from asking the cloud's metadata address who they are.
       METADATA_SERVER_DETECTION: 'none',

@@ -2,7 +2,9 @@ import { SERVER_REGION } from '@/constants/server';
 import config from '@/firebase.dev.json';
 
 /** A `demo-` project exists only in the emulators, so it needs no account or key. */
-export const DEV_PROJECT = { projectId: 'demo-pothmil', apiKey: 'demo-key' };
+export const EMULATED_PROJECT_ID = 'demo-pothmil';
+
+export const DEV_PROJECT = { projectId: EMULATED_PROJECT_ID, apiKey: 'demo-key' };
 
 /** No network has given this number out. */
 export const SUPPORT_PHONE = '01000000000';
@@ -16,5 +18,5 @@ export const PORT = {
 };
 
 export function emulatedFunctionUrl(name: string, host = LOOPBACK): string {
-  return `http://${host}:${PORT.functions}/${DEV_PROJECT.projectId}/${SERVER_REGION}/${name}`;
+  return `http://${host}:${PORT.functions}/${EMULATED_PROJECT_ID}/${SERVER_REGION}/${name}`;
 }

@@ -1,10 +1,10 @@
 // `npm run dev`: keeps the server built, and starts the emulators with run-app.ts beside them.
 import { context } from 'esbuild';
 
-import { DEV_BUILDS, runBesideEmulators } from './emulators';
+import { emulatorBuilds, runBesideEmulators } from './emulators';
 
 async function start(): Promise<void> {
-  for (const options of DEV_BUILDS) {
+  for (const options of emulatorBuilds('dev/functions/index.ts')) {
     const build = await context(options);
     await build.rebuild();
     await build.watch();

@@ -1,10 +1,10 @@
-// Usage: tsx dev/with-emulators.ts <command> [arguments]
+// Usage: tsx dev/with-emulators.ts <server entry> <command> [arguments]
 import { buildSync } from 'esbuild';
 
-import { DEV_BUILDS, runBesideEmulators } from './emulators';
+import { emulatorBuilds, runBesideEmulators } from './emulators';
 
-const [command, ...args] = process.argv.slice(2);
+const [entry, command, ...args] = process.argv.slice(2);
 const quoted = args.map((arg) => JSON.stringify(arg));
 
-for (const build of DEV_BUILDS) buildSync(build);
+for (const build of emulatorBuilds(entry)) buildSync(build);
 void runBesideEmulators('firebase.dev.json', [command, ...quoted].join(' '));

@@ -4,7 +4,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { DEV_PROJECT, emulatedFunctionUrl, LOOPBACK, PORT } from '../project';
+import { DEV_PROJECT, EMULATED_PROJECT_ID, emulatedFunctionUrl, LOOPBACK, PORT } from '../project';
 import { fakeReceiptVerifier } from './receipt-verifier';
 import { createOutboxSms } from './sms-outbox';
 
@@ -14,17 +14,23 @@ if (!process.env.FIRESTORE_EMULATOR_HOST) {
   );
 }
 
-const app = initializeApp({ projectId: DEV_PROJECT.projectId });
-export const db = getFirestore(app);
+const auth = getAuth(initializeApp({ projectId: EMULATED_PROJECT_ID }));
 
-/** The real server's code with stand-ins around it. The seed, the tests and the benchmark call it directly. */
-export const devServer: Server = {
-  db,
-  auth: getAuth(app),
-  sms: createOutboxSms(db),
-  push: createInboxPush(db),
-  receipts: fakeReceiptVerifier,
-  hashKey: () => 'a key for the emulators only',
-  authOrigins: [`http://${LOOPBACK}:${PORT.auth}`],
-  functionUrl: emulatedFunctionUrl,
-};
+/** The real server's code with stand-ins around it, on one project's database. */
+export function createDevServer(projectId: string): Server {
+  const database = getFirestore(initializeApp({ projectId }, projectId));
+  return {
+    db: database,
+    auth,
+    sms: createOutboxSms(database),
+    push: createInboxPush(database),
+    receipts: fakeReceiptVerifier,
+    hashKey: () => 'a key for the emulators only',
+    authOrigins: [`http://${LOOPBACK}:${PORT.auth}`],
+    functionUrl: emulatedFunctionUrl,
+  };
+}
+
+/** The seed, the tests and the benchmark call this one directly. */
+export const devServer = createDevServer(DEV_PROJECT.projectId);
+export const { db } = devServer;

@@ -14,6 +14,8 @@ import { paths } from '@/domain/paths';
 import { PING_INTERVAL_MS } from '@/domain/ping';
 import { MINUTE_MS } from '@/domain/time';
 
+import { OWN_PROJECT_HEADERS } from '../support/own-project';
+
 let browser;
 let page;
 
@@ -21,7 +23,12 @@ beforeAll(async () => {
   browser = await launchChromium();
 });
 beforeEach(async () => {
-  page = await (await browser.newContext({ viewport: { width: 320, height: 640 } })).newPage();
+  page = await (
+    await browser.newContext({
+      extraHTTPHeaders: OWN_PROJECT_HEADERS,
+      viewport: { width: 320, height: 640 },
+    })
+  ).newPage();
   await page.clock.install();
 });
 afterEach(() => page.context().close());

@@ -6,10 +6,11 @@ import { setLogLevel } from 'firebase/firestore';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { DEV_PROJECT } from '@/dev/project';
 import { paths } from '@/domain/paths';
 import { newUser } from '@/domain/user';
 
-const projectId = 'demo-pothmil-rules';
+const projectId = `${DEV_PROJECT.projectId}-rules`;
 const server = getFirestore(initializeApp({ projectId }, projectId));
 
 export const RIDE = 'ride';

@@ -6,6 +6,8 @@ import { createAccount, createOperator } from '@/dev/seed/riders';
 import { rideUnderWay } from '@/dev/seed/rides';
 import { raiseSos } from '@/dev/seed/safety';
 
+import { OWN_PROJECT_HEADERS } from './own-project';
+
 export let page;
 let browser, pageFaults;
 
@@ -16,7 +18,7 @@ beforeAll(async () => {
 afterAll(() => browser.close());
 
 beforeEach(async () => {
-  page = await (await browser.newContext()).newPage();
+  page = await (await browser.newContext({ extraHTTPHeaders: OWN_PROJECT_HEADERS })).newPage();
   pageFaults = [];
   page.on('pageerror', (error) => pageFaults.push(error.message));
   page.on('console', (message) => {

@@ -16,9 +16,6 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
-// Expo Router imports this for toolbars that the app doesn't use, and it takes a second to load.
-jest.mock('@expo/ui/jetpack-compose', () => ({}));
-
 // Reanimated's stock mock leaves this hook out.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 

@@ -2,6 +2,8 @@ import { Agent } from 'node:http';
 
 import XMLHttpRequest from 'xhr2';
 
+import { fetchInOwnProject } from '../own-project';
+
 const mockListeners = new Set();
 const mockState = { isConnected: true };
 
@@ -14,15 +16,16 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 
+const send = fetchInOwnProject(globalThis.nodeFetch);
 const lost = () => Promise.reject(new TypeError('Network request failed'));
 
 const FETCH = {
-  online: (...request) => globalThis.nodeFetch(...request),
+  online: send,
   offline: lost,
   /** The phone says that it is connected, and nothing gets through. */
   hanging: () => new Promise(() => {}),
   /** The server hears every call, and the phone hears no reply. */
-  deaf: (...request) => globalThis.nodeFetch(...request).then(lost),
+  deaf: (...request) => send(...request).then(lost),
 };
 
 export const network = {

@@ -1,0 +1,3 @@
+import { fetchInOwnProject } from './own-project';
+
+globalThis.fetch = fetchInOwnProject(fetch);
