@@ -5,11 +5,11 @@ import { DAY_MS, type Instant, MINUTE_MS } from './time';
 import { toAsciiDigits, toCode } from './typed-text';
 
 export const CODE_LENGTH = 6;
-export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_FAILURES = 3;
-export const LOCK_MS = 10 * MINUTE_MS;
+const LOCK_MS = 10 * MINUTE_MS;
 export const RESEND_GAP_MS = MINUTE_MS;
-export const DAILY_CODES_A_NUMBER = 10;
+const DAILY_CODES_A_NUMBER = 10;
 /** Generous, because a mobile network puts thousands of phones behind one address. */
 export const DAILY_CODES_AN_ADDRESS = 1000;
 /** Bounds the SMS bill. */

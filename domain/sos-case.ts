@@ -6,7 +6,7 @@ import { MINUTE_MS } from './time';
 /** In the order that a case passes through them, which is also the order of the log. */
 export const SOS_STATUSES: SosCase['status'][] = ['open', 'acknowledged', 'closed'];
 
-export const MAX_NOTES_A_CASE = 100;
+const MAX_NOTES_A_CASE = 100;
 /** The same words from the same operator within this time are a retry, not a second note. */
 const RETRY_WINDOW_MS = MINUTE_MS;
 

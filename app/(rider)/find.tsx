@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { WindowField } from '@/components/find/window-field';
-import { WomenOnlySwitch } from '@/components/offer/women-only-switch';
+import { WomenOnlyField } from '@/components/offer/women-only-field';
 import { PlaceField } from '@/components/places/place-field';
 import { Column } from '@/components/ui/boxes';
 import { Button } from '@/components/ui/button';
@@ -39,17 +39,7 @@ export default function FindScreen(): ReactNode {
         <PlaceField control={control} name="drop" icon="location" label={t('plan.destination')} />
         <WindowField control={control} />
       </Column>
-      <Controller
-        control={control}
-        name="womenOnly"
-        render={({ field }) => (
-          <WomenOnlySwitch
-            detail={t('find.womenOnlyHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <WomenOnlyField control={control} name="womenOnly" detail={t('find.womenOnlyHint')} />
     </Screen>
   );
 }

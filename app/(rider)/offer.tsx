@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DepartureField } from '@/components/offer/departure-field';
@@ -8,7 +7,7 @@ import { FareField } from '@/components/offer/fare-field';
 import { OfferRecap } from '@/components/offer/offer-recap';
 import { VehicleFields } from '@/components/offer/vehicle-fields';
 import { ViaField } from '@/components/offer/via-field';
-import { WomenOnlySwitch } from '@/components/offer/women-only-switch';
+import { WomenOnlyField } from '@/components/offer/women-only-field';
 import { PlaceField } from '@/components/places/place-field';
 import { RideBlocker } from '@/components/ride/ride-blocker';
 import { Column } from '@/components/ui/boxes';
@@ -87,17 +86,7 @@ export default function OfferScreen(): ReactNode {
         <VehicleFields control={control} />
         <FareField control={control} />
       </Column>
-      <Controller
-        control={control}
-        name="womenOnly"
-        render={({ field }) => (
-          <WomenOnlySwitch
-            detail={t('offer.womenOnlyHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <WomenOnlyField control={control} name="womenOnly" detail={t('offer.womenOnlyHint')} />
       <DiscardGuard when={formState.isDirty && (post.isIdle || post.isError)} />
     </Screen>
   );

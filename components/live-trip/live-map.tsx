@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NotPickedUpButton } from '@/components/ride/not-picked-up-button';
 import { UnmarkedSeats } from '@/components/ride/unmarked-seats';
 import { Avatar } from '@/components/ui/avatar';
 import { Column, Row } from '@/components/ui/boxes';
@@ -27,14 +28,17 @@ function HostLine({ ride }: { ride: Ride }): ReactNode {
     (joiner) => joiner.riderId === id && isUnmarked(ride, joiner),
   );
   return (
-    <Row gap="wide" accessible>
-      <Avatar name={ride.host.name} />
-      <Column gap="none" fills>
-        <Text type="strong">{formatName(t, ride.host.name)}</Text>
-        <Text tone="muted">{vehicleText(t, ride.vehicleType, meeting?.plate)}</Text>
-        {isWaiting && meeting?.note ? <Text>{meeting.note}</Text> : null}
-      </Column>
-    </Row>
+    <>
+      <Row gap="wide" accessible>
+        <Avatar name={ride.host.name} />
+        <Column gap="none" fills>
+          <Text type="strong">{formatName(t, ride.host.name)}</Text>
+          <Text tone="muted">{vehicleText(t, ride.vehicleType, meeting?.plate)}</Text>
+          {isWaiting && meeting?.note ? <Text>{meeting.note}</Text> : null}
+        </Column>
+      </Row>
+      {isWaiting && <NotPickedUpButton rideId={ride.id} riderId={id} />}
+    </>
   );
 }
 

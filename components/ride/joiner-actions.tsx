@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmButton } from '@/components/ui/confirm-button';
-import { MARK_SEAT, WITHDRAW_SEAT } from '@/domain/calls/seats';
+import { WITHDRAW_SEAT } from '@/domain/calls/seats';
 import type { Stretch } from '@/domain/point';
 import type { Ride, Seat } from '@/domain/ride';
 import { canReleaseSeat, isUnmarked, whyNotRequest } from '@/domain/ride-rules/allowed';
@@ -14,6 +14,7 @@ import { useCall } from '@/hooks/use-call';
 import { useNow } from '@/hooks/use-now';
 import { resultsLink } from '@/utils/links';
 
+import { NotPickedUpButton } from './not-picked-up-button';
 import { RequestButton } from './request-button';
 
 function WithdrawButton({ seat }: { seat: Seat }): ReactNode {
@@ -30,27 +31,6 @@ function WithdrawButton({ seat }: { seat: Seat }): ReactNode {
       }}
       action={useCall(WITHDRAW_SEAT)}
       input={{ rideId: seat.rideId }}
-    />
-  );
-}
-
-export function NotPickedUpButton({
-  rideId,
-  riderId,
-}: Pick<Seat, 'rideId' | 'riderId'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ConfirmButton
-      kind="link"
-      label={t('joining.notPickedUp')}
-      question={{
-        title: t('joining.notPickedUp'),
-        message: t('joining.notPickedUpMessage'),
-        confirmLabel: t('joining.notPickedUpConfirm'),
-        destructive: true,
-      }}
-      action={useCall(MARK_SEAT)}
-      input={{ rideId, riderId, status: 'no_show' }}
     />
   );
 }

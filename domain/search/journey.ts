@@ -8,7 +8,7 @@ import { DEPARTURE_GRACE_MS } from '../schedule';
 import { HOUR_MS, type Instant, MINUTE_MS } from '../time';
 
 /** A search for "now" looks this far either side of it. */
-export const NOW_WINDOW_MS = 30 * MINUTE_MS;
+const NOW_WINDOW_MS = 30 * MINUTE_MS;
 export const MAX_WINDOW_MS = 24 * HOUR_MS;
 
 const windowSchema = z
