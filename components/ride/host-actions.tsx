@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SideBySide } from '@/components/ui/boxes';
@@ -22,6 +22,12 @@ export function HostActions({ ride }: { ride: Ride }): ReactNode {
   const cancel = useCall(CANCEL_RIDE);
   const openLiveTrip = (): void => router.navigate(`/ride/${ride.id}/live`);
   const openSettleUp = (): void => router.navigate(`/ride/${ride.id}/settle`);
+
+  // The server's yes can come before the started ride does, and Live trip would send the host back.
+  const hasJustStarted = start.isSuccess && ride.status === 'in_progress';
+  useEffect(() => {
+    if (hasJustStarted) router.navigate(`/ride/${ride.id}/live`);
+  }, [hasJustStarted, ride.id]);
 
   if (ride.status === 'cancelled') return null;
   if (ride.status === 'completed')
@@ -66,7 +72,6 @@ export function HostActions({ ride }: { ride: Ride }): ReactNode {
           }}
           action={start}
           input={{ rideId: ride.id }}
-          onDone={openLiveTrip}
         />
       </SideBySide>
     </>
