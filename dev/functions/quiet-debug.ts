@@ -1,2 +1,5 @@
 // firebase-functions prints a debug line for every call, which would bury the sign-in codes in the terminal.
-console.debug = () => {};
+const print = process.stdout.write.bind(process.stdout);
+
+process.stdout.write = (text: string): boolean =>
+  text.includes('"severity":"DEBUG"') || print(text);

@@ -15,7 +15,7 @@ describe('the page', () => {
   });
 
   test('the server’s own code, which lies beside the console’s, is not served', async () => {
-    const reply = await page.request.get(`${devServer.functionUrl('console')}/index.js`);
+    const reply = await fetch(`${devServer.functionUrl('console')}/index.js`);
 
     expect(await reply.text()).toMatch(/^<!doctype html>/);
   });

@@ -14,7 +14,7 @@ import { paths } from '@/domain/paths';
 import { PING_INTERVAL_MS } from '@/domain/ping';
 import { MINUTE_MS } from '@/domain/time';
 
-import { OWN_PROJECT_HEADERS } from '../support/own-project';
+import { newTabInOwnProject } from '../support/own-project';
 
 let browser;
 let page;
@@ -23,12 +23,7 @@ beforeAll(async () => {
   browser = await launchChromium();
 });
 beforeEach(async () => {
-  page = await (
-    await browser.newContext({
-      extraHTTPHeaders: OWN_PROJECT_HEADERS,
-      viewport: { width: 320, height: 640 },
-    })
-  ).newPage();
+  page = await newTabInOwnProject(browser, { viewport: { width: 320, height: 640 } });
   await page.clock.install();
 });
 afterEach(() => page.context().close());

@@ -6,7 +6,7 @@ import { createAccount, createOperator } from '@/dev/seed/riders';
 import { rideUnderWay } from '@/dev/seed/rides';
 import { raiseSos } from '@/dev/seed/safety';
 
-import { OWN_PROJECT_HEADERS } from './own-project';
+import { newTabInOwnProject } from './own-project';
 
 export let page;
 let browser, pageFaults;
@@ -18,7 +18,7 @@ beforeAll(async () => {
 afterAll(() => browser.close());
 
 beforeEach(async () => {
-  page = await (await browser.newContext({ extraHTTPHeaders: OWN_PROJECT_HEADERS })).newPage();
+  page = await newTabInOwnProject(browser);
   pageFaults = [];
   page.on('pageerror', (error) => pageFaults.push(error.message));
   page.on('console', (message) => {

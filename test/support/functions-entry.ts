@@ -1,24 +1,17 @@
-// The dev server's functions, each run on the database of whichever Jest worker calls. See own-project.ts.
+// The emulator gives each function a 150 MB process, and serves one project. So the tests reach every
+// function through this one, at `inProject/<project id>/<function name>`.
 import '@/dev/functions/quiet-debug';
 
 import { onRequest } from 'firebase-functions/https';
 
+import { SERVER_REGION } from '@/constants/server';
 import { createDevServer } from '@/dev/functions/dev-server';
-import { EMULATED_PROJECT_ID } from '@/dev/project';
 import { createFunctions } from '@/functions/src/create-functions';
 
 const byProject = {};
 
-function functionsOf(projectId = EMULATED_PROJECT_ID) {
+export const inProject = onRequest({ region: SERVER_REGION }, (request, response) => {
+  const [, projectId, name] = request.path.split('/');
   byProject[projectId] ??= createFunctions(createDevServer(projectId));
-  return byProject[projectId];
-}
-
-module.exports = Object.fromEntries(
-  Object.keys(functionsOf()).map((name) => [
-    name,
-    onRequest((request, response) =>
-      functionsOf(request.header('x-test-project'))[name](request, response),
-    ),
-  ]),
-);
+  return byProject[projectId][name](request, response);
+});

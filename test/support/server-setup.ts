@@ -1,3 +1,4 @@
-import { fetchInOwnProject } from './own-project';
+import { inOwnProject } from './own-project';
 
-globalThis.fetch = fetchInOwnProject(fetch);
+const nodeFetch = fetch;
+globalThis.fetch = (url, options) => nodeFetch(inOwnProject(url), options);

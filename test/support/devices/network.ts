@@ -2,7 +2,7 @@ import { Agent } from 'node:http';
 
 import XMLHttpRequest from 'xhr2';
 
-import { fetchInOwnProject } from '../own-project';
+import { inOwnProject } from '../own-project';
 
 const mockListeners = new Set();
 const mockState = { isConnected: true };
@@ -16,7 +16,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 
-const send = fetchInOwnProject(globalThis.nodeFetch);
+const send = (url, options) => globalThis.nodeFetch(inOwnProject(url), options);
 const lost = () => Promise.reject(new TypeError('Network request failed'));
 
 const FETCH = {
