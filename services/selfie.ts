@@ -8,6 +8,7 @@ import { type FaceFault, faceFault, SELFIE_MAX_SIDE_PX } from '@/domain/selfie';
 import { MINUTE_MS } from '@/domain/time';
 
 import { callServer } from './call-server';
+import { reportCrash } from './failures';
 import { parts } from './parts';
 
 const JPEG_QUALITY = 0.7;
@@ -35,14 +36,23 @@ async function shrink(photoUri: string): Promise<ImageResult> {
   return small.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
 }
 
+/** A file that won't go must not keep anyone from signing up. */
+function deleteFile(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch (error) {
+    reportCrash(error);
+  }
+}
+
 /** Each file is deleted once it is read, so that no selfie outlives its account on the phone. */
 async function toShot(photo: ImagePicker.ImagePickerAsset): Promise<Shot> {
   const { uri, base64 } = await shrink(photo.uri)
-    .finally(() => new File(photo.uri).delete())
+    .finally(() => deleteFile(photo.uri))
     .catch(refuseForCamera);
   const faces = await parts()
     .faceCounter.count(uri)
-    .finally(() => new File(uri).delete());
+    .finally(() => deleteFile(uri));
   if (!base64) throw new Refusal('camera_failed');
   return { jpegBase64: base64, fault: faceFault(faces) };
 }
