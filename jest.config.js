@@ -16,11 +16,16 @@ const onNode = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };
 
+/** Large libraries that need nothing of Babel's: neither Flow nor Expo's plugins. */
+const PLAIN_LIBRARIES =
+  '/(@firebase/firestore|expo-router/build|marked|react-native-(reanimated|screens|svg)|Renderer/implementations)/.*\\.[jt]sx?$';
+
 function onPhone({ watchPlugins, ...preset }) {
+  const define = { 'process.env.EXPO_OS': JSON.stringify(preset.haste.defaultPlatform) };
   return {
     ...preset,
     ...shared,
-    transform: { '\\.rn\\.js$': support('transform.js'), ...preset.transform },
+    transform: { [PLAIN_LIBRARIES]: [support('transform.js'), { define }], ...preset.transform },
     // Firestore's phone build and react-native-marked's dependencies ship only as ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@firebase/firestore|marked|github-slugger|@jsamr|'),

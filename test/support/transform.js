@@ -1,14 +1,15 @@
-// Tests that run on plain Node need only their types stripped, which esbuild does far faster than Babel.
+// esbuild strips types and JSX far faster than Babel does.
 const { transformSync } = require('esbuild');
 
 module.exports = {
-  process: (source, sourcefile) =>
+  process: (source, sourcefile, { transformerConfig }) =>
     transformSync(source, {
       sourcefile,
-      loader: 'default',
+      loader: sourcefile.endsWith('.js') ? 'jsx' : 'default',
       format: 'cjs',
       jsx: 'automatic',
       sourcemap: true,
       supported: { 'dynamic-import': false },
+      ...transformerConfig,
     }),
 };
