@@ -56,5 +56,5 @@ export default function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'space-between', backgroundColor: COLOR.page },
-  panel: { maxHeight: '62%', gap: SPACE.gap, marginHorizontal: SPACE.gutter, padding: SPACE.wide },
+  panel: { maxHeight: '66%', gap: SPACE.gap, marginHorizontal: SPACE.gutter, padding: SPACE.wide },
 });

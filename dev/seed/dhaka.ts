@@ -6,7 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
 import { bookedCommute, finishedCommute } from './commute';
 import { seedHelp } from './help';
-import { type Cast, createTestLogins } from './logins';
+import { type Cast, createTestLogins, rated } from './logins';
 import { seedOperatorWork } from './operator-work';
 import { pinAt } from './places';
 import { createRider } from './riders';
@@ -25,7 +25,15 @@ const MINUTES_AHEAD = [10, 55, 100, 145, 24 * 60];
 
 /** Open rides along busy corridors, leaving from now on, and Farhana's women-only ones. */
 export async function postOpenRides(cast: Cast, minutesAhead = MINUTES_AHEAD): Promise<void> {
-  const hosts = await Promise.all(CORRIDORS.map(({ host }) => createRider({ name: host })));
+  const hosts = await Promise.all(
+    CORRIDORS.map(({ host }, index) =>
+      createRider({
+        name: host,
+        wallet: { provider: 'bkash', number: `0190000001${index}` },
+        ...rated(92 + index, 20),
+      }),
+    ),
+  );
   const rides = [
     ...CORRIDORS.map((corridor, index) => ({ ...corridor, host: hosts[index], womenOnly: false })),
     { ...CORRIDORS[0], host: cast.farhana, womenOnly: true },

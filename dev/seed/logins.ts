@@ -10,7 +10,7 @@ type Login = {
   profile: Partial<User> & Pick<User, 'name' | 'phone'>;
 };
 
-function rated(ratingSum: number, ratingCount: number): Partial<User> {
+export function rated(ratingSum: number, ratingCount: number): Partial<User> {
   return { ratingSum, ratingCount, ratingAvg: ratingSum / ratingCount };
 }
 
