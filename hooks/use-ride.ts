@@ -35,8 +35,9 @@ export function useSeats(rideId: string): Loadable<Seat[]> {
 }
 
 /** Undefined for anyone but the host and accepted riders. */
-export function useMeeting(ride: Ride): Meeting | undefined {
-  const isMember = ride.memberIds.includes(useUser().id);
+export function useMeeting(ride: Ride | null): Meeting | undefined {
+  const { id } = useUser();
+  const isMember = ride !== null && ride.memberIds.includes(id);
   return useLive(isMember ? meetingSource(ride.id) : null, KEEP).data ?? undefined;
 }
 

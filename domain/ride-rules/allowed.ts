@@ -1,8 +1,9 @@
 // What may be done to a ride as it stands. The server's rules and the app's buttons both ask here.
 import type { RefusalReason } from '../refusal';
 import type { Ride, Seat, SeatStatus } from '../ride';
-import { AFTER_RIDE_MS, EARLY_START_MS, hasDeparted } from '../schedule';
+import { EARLY_START_MS, hasDeparted } from '../schedule';
 import type { Instant } from '../time';
+import { isTripOver } from '../trip-share';
 import type { User } from '../user';
 
 export function isBeforeStart(ride: Ride): boolean {
@@ -47,7 +48,7 @@ export function mayStillJoin(ride: Ride, joiner: User): boolean {
   return joiner.standing === 'active' && joiner.verification === 'verified';
 }
 
-export function earliestStart(ride: Ride): Instant {
+export function earliestStart(ride: Pick<Ride, 'departAt'>): Instant {
   return ride.departAt - EARLY_START_MS;
 }
 
@@ -76,8 +77,12 @@ export function canSettle(ride: Ride, riderId: string): boolean {
   return !ride.joiners.some((other) => isUnmarked(ride, other) && other.fromM < me.toM);
 }
 
+export function wasEverAccepted(seat: Seat | null): boolean {
+  return seat !== null && seat.acceptedAt !== null;
+}
+
 /** SOS outlasts the ride and the seat, because the danger may be the host, who controls both. */
 export function canRaiseSos(ride: Ride, seat: Seat | null, userId: string, now: Instant): boolean {
-  const tookPart = userId === ride.hostId || (seat !== null && seat.acceptedAt !== null);
-  return tookPart && (ride.endedAt === null || now - ride.endedAt <= AFTER_RIDE_MS);
+  const tookPart = userId === ride.hostId || wasEverAccepted(seat);
+  return tookPart && !isTripOver(ride, now);
 }

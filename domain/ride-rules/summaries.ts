@@ -1,7 +1,7 @@
 import { sum } from '../fare-split';
 import type { Pin } from '../point';
 import type { PaymentStatus, Ride, RideState, RideSummary, Seat } from '../ride';
-import { canReleaseSeat, canSettle, isBeforeStart } from './allowed';
+import { canReleaseSeat, canSettle, isBeforeStart, wasEverAccepted } from './allowed';
 import { isWaiting } from './seats';
 
 const LEAST_SETTLED_FIRST: PaymentStatus[] = ['unpaid', 'paid', 'confirmed'];
@@ -46,7 +46,7 @@ function joinerPart(ride: Ride, seat: Seat): OwnPart {
     stops: [seat.pickup, seat.drop],
     isUpcoming: canReleaseSeat(ride, seat),
     seatStatus: seat.status,
-    tookPart: seat.acceptedAt !== null,
+    tookPart: wasEverAccepted(seat),
     requestsWaiting: 0,
     share: seat.shareAmount,
     paymentStatus,

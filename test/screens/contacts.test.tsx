@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { db } from '@/dev/functions/dev-server';
 import { addContact, createAccount, createRider } from '@/dev/seed/riders';
 import { CONTACT_IDS } from '@/domain/contact';
 import { paths } from '@/domain/paths';
 
 import { expectStored, expectText, flip, tap, typeInto } from '../support/gestures';
 import { openApp } from '../support/phone';
+import { storedIn } from '../support/stored';
 
-const contactsOf = (user) => async () =>
-  (await db.collection(paths.contacts(user.id)).get()).docs.map((doc) => doc.data());
+const contactsOf = (user) => () => storedIn(paths.contacts(user.id));
 
 async function fillNewContact(phone) {
   await tap('Add a contact');

@@ -9,6 +9,7 @@ import { spendDailyAllowance } from '@/functions/src/rate-limit';
 
 import { expectRefusal } from '../support/refusals';
 import { catchErrorLog } from '../support/server-log';
+import { storedIn } from '../support/stored';
 
 const PHONE = '+8801812345678';
 const START = Date.parse('2027-01-10T02:00Z');
@@ -20,7 +21,6 @@ const guess = (code, now = START, phone = PHONE) =>
   callAs(null, VERIFY_CODE, { phone, code, locale: 'bn' }, now);
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 const userIdIn = ({ token }) => JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid;
-const storedIn = async (path) => (await db.collection(path).get()).docs.map((doc) => doc.data());
 
 async function getCode(now = START) {
   await request(now);
